@@ -1,0 +1,34 @@
+const ESM_PACKAGES = [
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'htmlparser2',
+];
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['<rootDir>/test/src/**/*.test.js'],
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        parserOpts: {plugins: ['jsx']},
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(.*/node_modules/)?(${ESM_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {projects: [nodeProject], testTimeout: 30000};
