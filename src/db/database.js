@@ -1,0 +1,98 @@
+import pLimit from 'p-limit';
+import {GATE_STATEMENTS} from './gate';
+import {getMigrationStatements} from './migrations';
+
+const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL',
+  'PRAGMA synchronous = FULL',
+  'PRAGMA foreign_keys = ON',
+  'PRAGMA temp_store = MEMORY',
+];
+
+/** Booleans bind as 0 or 1, and arrays as JSON for use with json_each. */
+function toSqlValue(value) {
+  if (typeof value === 'boolean') {
+    return Number(value);
+  }
+  return Array.isArray(value) ? JSON.stringify(value) : (value ?? null);
+}
+
+/** One library's SQLite connection. All access passes through one queue. */
+class Database {
+  #connection;
+  #statementQueue = pLimit(1);
+  #writeLock = pLimit(1);
+  #onWrite;
+  #lastSearchId = 0;
+
+  constructor(connection) {
+    this.#connection = connection;
+  }
+
+  async initialize(onWrite) {
+    const {user_version} = await this.queryFirst('PRAGMA user_version');
+    // Throws for a newer schema before a pragma can modify the file.
+    const migrationStatements = getMigrationStatements(user_version);
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await this.query(pragma);
+    }
+    await this.batch([...migrationStatements, ...GATE_STATEMENTS]);
+    const {searchId} = await this.queryFirst(
+      'SELECT coalesce(max(searchId), 0) AS searchId FROM notes',
+    );
+    this.#lastSearchId = searchId;
+    this.#onWrite = onWrite;
+  }
+
+  query(sql, parameters = []) {
+    return this.#statementQueue(() =>
+      this.#connection.query(sql, parameters.map(toSqlValue)),
+    );
+  }
+
+  async queryFirst(sql, parameters) {
+    const [row = null] = await this.query(sql, parameters);
+    return row;
+  }
+
+  /** Runs `[sql, parameters]` statements in one transaction. */
+  async batch(statements) {
+    if (statements.length === 0) {
+      return;
+    }
+    const boundStatements = statements.map(([sql, parameters = []]) => [
+      sql,
+      parameters.map(toSqlValue),
+    ]);
+    await this.#statementQueue(() => this.#connection.batch(boundStatements));
+    this.#onWrite?.();
+  }
+
+  /** Serializes read-modify-write tasks in call order. Not re-entrant. */
+  withWriteLock(task) {
+    return this.#writeLock(task);
+  }
+
+  allocateSearchId() {
+    this.#lastSearchId += 1;
+    return this.#lastSearchId;
+  }
+
+  close() {
+    return this.withWriteLock(() =>
+      this.#statementQueue(() => this.#connection.close()),
+    );
+  }
+}
+
+/** Opens or creates the database in `directory`; `onWrite` follows a commit. */
+export async function openDatabase(databaseService, directory, onWrite) {
+  const db = new Database(await databaseService.open(directory));
+  try {
+    await db.initialize(onWrite);
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+  return db;
+}

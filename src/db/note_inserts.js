@@ -1,0 +1,99 @@
+import {assertBodySize} from '../rules/body_size';
+import {parseBody} from '../rules/html/parse_body';
+import {copyNoteRecord} from '../rules/note_copies';
+import {normalizeTags} from '../rules/tags';
+import {createId} from '../utils/ids';
+import {
+  buildAttachmentInsert,
+  buildDetailInserts,
+  buildItemUpserts,
+  buildVersionInserts,
+} from './note_children';
+import {getNextPosition} from './note_positions';
+import {getNote} from './note_records';
+import {
+  deriveBodyColumns,
+  deriveFieldColumns,
+  getDiaryDate,
+  NOTE_COLUMNS,
+  NOTE_DEFAULTS,
+} from './note_rows';
+import {buildIndexInserts} from './search_index';
+import {buildInsert, pickColumns} from './statements';
+
+function buildNoteRow(record, body, searchId) {
+  const note = {
+    ...NOTE_DEFAULTS,
+    ...pickColumns(record, NOTE_COLUMNS),
+    ...deriveBodyColumns(body),
+  };
+  return {
+    ...note,
+    ...deriveFieldColumns(note),
+    tags: normalizeTags(note.tags),
+    diaryDate: getDiaryDate(record),
+    searchId,
+    isIndexed: true,
+  };
+}
+
+function buildNoteStatements(record, searchId) {
+  const {id: noteId, bodyHtml = '', attachments = [], versions = []} = record;
+  assertBodySize(bodyHtml);
+  const body = parseBody(bodyHtml);
+  const {plainText, items, attachmentIds} = body;
+  const row = buildNoteRow(record, body, searchId);
+  return {
+    tableStatements: [
+      buildInsert('notes', row),
+      buildInsert('note_bodies', {noteId, bodyHtml, plainText}),
+      ...buildItemUpserts(noteId, items),
+      ...buildDetailInserts(noteId, record),
+      ...buildVersionInserts(noteId, versions),
+      ...attachments.map(attachment =>
+        buildAttachmentInsert(
+          noteId,
+          attachment,
+          attachmentIds.includes(attachment.id),
+        ),
+      ),
+    ],
+    indexStatements: buildIndexInserts(row, plainText),
+  };
+}
+
+/**
+ * Returns the statements that insert complete note records. Search treats the
+ * last record as the newest.
+ */
+export function buildNoteInserts(db, records) {
+  const notes = records.map(record =>
+    buildNoteStatements(record, db.allocateSearchId()),
+  );
+  // FTS5 writes a segment before each statement that has a trigger, so the
+  // index statements are kept together.
+  return [
+    ...notes.flatMap(note => note.tableStatements),
+    ...notes.flatMap(note => note.indexStatements),
+  ];
+}
+
+/** Adds a note at the end of `fields.folderId` and returns its id. */
+export function createNote(db, fields) {
+  return db.withWriteLock(async () => {
+    const createdAt = Date.now();
+    const record = {
+      id: createId(),
+      position: await getNextPosition(db, fields.folderId),
+      createdAt,
+      updatedAt: createdAt,
+      ...fields,
+    };
+    await db.batch(buildNoteInserts(db, [record]));
+    return record.id;
+  });
+}
+
+export async function duplicateNote(db, noteId) {
+  return createNote(db, copyNoteRecord(await getNote(db, noteId)));
+}

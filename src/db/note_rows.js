@@ -1,0 +1,77 @@
+// Converts between note records and rows of the notes table.
+import {getDeadline} from '../rules/due_dates';
+import {buildPreview, getDisplayTitle} from '../rules/note_preview';
+import {isTodo} from '../rules/note_types';
+import {getRepeatDay} from '../rules/repeats';
+import {getNameSortKey} from '../rules/text_folding';
+import {toWallDate} from '../rules/wall_clock';
+
+export const NOTE_DEFAULTS = {
+  type: 'memo',
+  title: '',
+  color: null,
+  icon: null,
+  font: null,
+  fontSize: null,
+  themeId: null,
+  tags: [],
+  priority: 0,
+  dueAt: null,
+  repeat: 'none',
+  repeatDay: null,
+  nextNoteId: null,
+  alarmAt: null,
+  done: false,
+  position: 0,
+  readOnly: false,
+  deleted: false,
+  deletedAt: null,
+};
+
+/** The columns that hold a note's own fields rather than derived values. */
+export const NOTE_COLUMNS = [
+  'id',
+  'folderId',
+  ...Object.keys(NOTE_DEFAULTS),
+  'createdAt',
+  'updatedAt',
+];
+
+/** Selects what a list needs from a gate view that is aliased as `note`. */
+export const SUMMARY_COLUMNS = `note.*,
+  (SELECT thumbnailUri FROM attachments WHERE id = note.coverAttachmentId)
+    AS coverUri`;
+
+export function parseNoteRow(row) {
+  return {
+    ...row,
+    tags: JSON.parse(row.tags),
+    done: Boolean(row.done),
+    readOnly: Boolean(row.readOnly),
+    deleted: Boolean(row.deleted),
+  };
+}
+
+/** Returns the columns that are derived from the result of parseBody. */
+export function deriveBodyColumns({blocks, items, attachmentIds}) {
+  return {
+    preview: buildPreview(blocks),
+    itemCount: items.length,
+    checkedCount: items.filter(item => item.checked).length,
+    coverAttachmentId: attachmentIds[0] ?? null,
+  };
+}
+
+/** Returns the columns that are derived from a note's fields and preview. */
+export function deriveFieldColumns(note) {
+  return {
+    done: note.done && isTodo(note),
+    repeatDay: note.repeatDay ?? getRepeatDay(note.dueAt),
+    sortName: getNameSortKey(getDisplayTitle(note)),
+    deadline: note.dueAt && getDeadline(note.dueAt),
+  };
+}
+
+export function getDiaryDate({diary, createdAt}) {
+  return diary?.date ?? toWallDate(createdAt);
+}

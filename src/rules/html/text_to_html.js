@@ -1,0 +1,24 @@
+import {escapeText} from 'entities/escape';
+
+// XML, and therefore xmldom and ENML, cannot represent these characters.
+const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t]/gu;
+
+export function splitLines(text) {
+  return text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/);
+}
+
+function buildParagraph(line) {
+  const escapedLine = escapeText(line.replace(CONTROL_CHARACTER_PATTERN, ''));
+  return `<p>${escapedLine}</p>`;
+}
+
+export function convertTextToHtml(text) {
+  return text ? splitLines(text).map(buildParagraph).join('') : '';
+}
+
+export function buildChecklistHtml(itemTexts) {
+  const itemsHtml = itemTexts
+    .map(text => `<li data-checked="false">${buildParagraph(text)}</li>`)
+    .join('');
+  return itemsHtml && `<ul data-type="taskList">${itemsHtml}</ul>`;
+}
