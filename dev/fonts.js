@@ -1,0 +1,20 @@
+const urlsByPath = import.meta.glob('../assets/fonts/*.ttf', {
+  eager: true,
+  import: 'default',
+  query: '?url',
+});
+
+/** Font file URLs, by PostScript name. */
+export const FONT_URLS = Object.fromEntries(
+  Object.entries(urlsByPath).map(([path, url]) => [
+    path.match(/([^/]+)\.ttf$/)[1],
+    url,
+  ]),
+);
+
+/** The browser downloads a registered font only when text uses it. */
+export function registerFonts() {
+  for (const [name, url] of Object.entries(FONT_URLS)) {
+    document.fonts.add(new FontFace(name, `url(${url})`, {display: 'swap'}));
+  }
+}

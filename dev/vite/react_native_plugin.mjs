@@ -1,0 +1,56 @@
+// Applies the two transforms that Metro applies and Vite does not: JSX in .js
+// files, and the extraction of Reanimated's worklets.
+import {transformAsync} from '@babel/core';
+import {transformWithOxc} from 'vite';
+
+const JSX_LIBRARY_PATTERN =
+  /node_modules\/(expo-checkbox|react-native-(actions-sheet|reanimated|scalable-image))\//;
+const WORKLET_LIBRARY_PATTERN =
+  /node_modules\/(react-native-(actions-sheet|gesture-handler|keyboard-controller|reanimated|worklets)|reanimated-color-picker)\//;
+const WORKLET_CODE_PATTERN =
+  /['"]worklet['"]|use(Animated|Derived|Frame)\w+\(|use\w+Gesture\(|Gesture\.\w+\(|runOnUI/;
+
+async function transformWorklets(code, filename) {
+  const result = await transformAsync(code, {
+    filename,
+    babelrc: false,
+    configFile: false,
+    retainLines: true,
+    parserOpts: {plugins: ['jsx']},
+    plugins: [
+      [
+        'react-native-worklets/plugin',
+        {omitNativeOnlyData: true, disableSourceMaps: true},
+      ],
+    ],
+  });
+  return result.code;
+}
+
+export function createReactNativePlugin() {
+  return {
+    name: 'react-native',
+    enforce: 'pre',
+    transform: {
+      filter: {
+        id: [
+          /^(?!.*node_modules).*\.js$/,
+          JSX_LIBRARY_PATTERN,
+          WORKLET_LIBRARY_PATTERN,
+        ],
+      },
+      async handler(source, id) {
+        if (!id.endsWith('.js') || id.startsWith('\0')) {
+          return null;
+        }
+        const code = WORKLET_CODE_PATTERN.test(source)
+          ? await transformWorklets(source, id)
+          : source;
+        return transformWithOxc(code, id, {
+          lang: 'jsx',
+          jsx: {runtime: 'automatic'},
+        });
+      },
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import {StyleSheet} from 'react-native';
+import {Text} from '../controls/text';
+import {BackButton} from './back_button';
+import {HeaderBar} from './header_bar';
+
+/** The header of a pushed screen; children are its trailing buttons. */
+export function ScreenHeader({title, children}) {
+  return (
+    <HeaderBar>
+      <BackButton />
+      <Text
+        variant="title"
+        role="heading"
+        numberOfLines={1}
+        style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({title: {flex: 1}});

@@ -1,0 +1,12 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+
+/** Keeps a LiveQuery up to date while the calling screen has the focus. */
+export function useLiveQuery(liveQuery) {
+  useFocusEffect(
+    useCallback(() => {
+      liveQuery.setActive(true);
+      return () => liveQuery.setActive(false);
+    }, [liveQuery]),
+  );
+}

@@ -1,0 +1,6 @@
+import {TabHeader} from '../../components/header/tab_header';
+import {Screen} from '../../components/layout/screen';
+
+export function HomeScreen() {
+  return <Screen header={<TabHeader title="Home" />} />;
+}

@@ -1,0 +1,44 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {useMemo} from 'react';
+import {useStores} from '../../components/hooks/use_stores';
+import {useTheme} from '../../components/hooks/use_theme';
+import {LockBoundary} from '../../components/locks/lock_boundary';
+import {SheetLayer} from '../../components/sheets/sheet_layer';
+import {StartupScreen} from '../StartupScreen';
+import {RootStack} from './RootStack';
+
+const DOCUMENT_TITLE = {enabled: false};
+
+function createNavigationTheme(theme) {
+  return {
+    ...DefaultTheme,
+    dark: theme.isDark,
+    colors: {
+      primary: theme.accent,
+      background: theme.canvas,
+      card: theme.surface,
+      text: theme.ink,
+      border: theme.line,
+      notification: theme.danger,
+    },
+  };
+}
+
+export const AppNavigator = observer(function AppNavigator() {
+  const {is_ready} = useStores();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+      {is_ready ? (
+        <LockBoundary>
+          <RootStack />
+        </LockBoundary>
+      ) : (
+        <StartupScreen />
+      )}
+      <SheetLayer index={0} />
+    </NavigationContainer>
+  );
+});

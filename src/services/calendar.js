@@ -1,0 +1,3 @@
+export const CALENDAR_SERVICES = {};
+
+export const CALENDAR_VIEWS = [];

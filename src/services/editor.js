@@ -1,0 +1,3 @@
+export const EDITOR_SERVICES = {};
+
+export const EDITOR_VIEWS = [];

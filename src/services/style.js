@@ -1,0 +1,3 @@
+export const STYLE_SERVICES = {};
+
+export const STYLE_VIEWS = [];

@@ -1,0 +1,3 @@
+import {BaseModel} from './models/BaseModel';
+
+export const BackupStore = BaseModel.named('BackupStore');

@@ -1,0 +1,5 @@
+import {BaseModel} from './models/BaseModel';
+
+export const EditionStore = BaseModel.named('EditionStore').actions(() => ({
+  async load() {},
+}));

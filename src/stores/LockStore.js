@@ -1,0 +1,5 @@
+import {BaseModel} from './models/BaseModel';
+
+export const LockStore = BaseModel.named('LockStore').actions(() => ({
+  async load() {},
+}));

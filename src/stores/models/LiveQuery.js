@@ -1,0 +1,77 @@
+import isEqual from 'lodash/isEqual';
+import {reaction} from 'mobx';
+import {addDisposer, flow, isAlive} from 'mobx-state-tree';
+import {BaseModel} from './BaseModel';
+
+/**
+ * Holds the result of a database query. While active, it reloads after each
+ * write and each change of `parameters`; when a lock closes, it is cleared.
+ * A derived model defines `fetchResult()` and, if it has any, `parameters`.
+ */
+export const LiveQuery = BaseModel.named('LiveQuery')
+  .volatile(() => ({
+    result: null,
+    error: null,
+    is_active: false,
+    is_fetching: false,
+    request_id: 0,
+  }))
+  .views(self => ({
+    get is_loaded() {
+      return self.result !== null;
+    },
+  }))
+  .actions(self => ({
+    afterAttach() {
+      const {library} = self.root;
+      const getReloadKey = () =>
+        self.is_active && library.is_open
+          ? [library.revision, self.parameters]
+          : null;
+      addDisposer(
+        self,
+        reaction(() => library.lock_revision, self.clearResult),
+      );
+      addDisposer(
+        self,
+        reaction(getReloadKey, reloadKey => reloadKey && self.reload(), {
+          equals: isEqual,
+          fireImmediately: true,
+        }),
+      );
+    },
+
+    setActive(isActive) {
+      self.is_active = isActive;
+    },
+
+    setResult(result) {
+      self.result = result;
+    },
+
+    clearResult() {
+      self.request_id += 1;
+      self.is_fetching = false;
+      self.result = null;
+    },
+
+    /** Stores what `fetchResult` resolves to, unless a later request began. */
+    runRequest: flow(function* (fetchResult) {
+      self.request_id += 1;
+      self.is_fetching = true;
+      const requestId = self.request_id;
+      const [outcome] = yield Promise.allSettled([fetchResult()]);
+      if (!isAlive(self) || requestId !== self.request_id) {
+        return;
+      }
+      self.is_fetching = false;
+      self.error = outcome.reason ?? null;
+      if (outcome.status === 'fulfilled') {
+        self.setResult(outcome.value);
+      }
+    }),
+
+    reload() {
+      return self.runRequest(self.fetchResult);
+    },
+  }));

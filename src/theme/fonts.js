@@ -1,0 +1,3 @@
+export function getFontStyle(fontId, {isBold} = {}) {
+  return {fontFamily: isBold ? 'Inter-SemiBold' : 'Inter-Regular'};
+}

@@ -1,0 +1,6 @@
+const which = require('which');
+
+exports.launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+  args: ['--disable-gpu', '--disable-quic'],
+};

@@ -1,0 +1,22 @@
+import {createBackupServices} from './backup';
+import {createCalendarServices} from './calendar';
+import {createEditorServices} from './editor';
+import {createLockServices} from './locks';
+import {createMediaServices} from './media';
+import {createPlatformServices} from './platform';
+import {createStyleServices} from './style';
+import {createTransferServices} from './transfer';
+
+export function createTestServices(rootDirectory) {
+  const platform = createPlatformServices(rootDirectory);
+  return {
+    ...platform,
+    ...createBackupServices(platform),
+    ...createCalendarServices(platform),
+    ...createEditorServices(platform),
+    ...createLockServices(platform),
+    ...createMediaServices(platform),
+    ...createStyleServices(platform),
+    ...createTransferServices(platform),
+  };
+}
