@@ -66,6 +66,8 @@ module.exports = {
   settings: {'import/resolver': {node: {extensions: ['.js', '.mjs']}}},
   rules: {
     curly: 'error',
+    // observer(function Name() {}) repeats the name of its constant.
+    'no-shadow': 'off',
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', {zones: importZones}],
     'import/order': ['error', {alphabetize: {order: 'asc'}}],

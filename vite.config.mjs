@@ -42,7 +42,10 @@ export default defineConfig(({mode}) => {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 4000,
-      rolldownOptions: {moduleTypes: {'.js': 'jsx'}, checks: {moduleLevelDirective: false, pluginTimings: false}},
+      rolldownOptions: {
+        moduleTypes: {'.js': 'jsx'},
+        checks: {moduleLevelDirective: false, pluginTimings: false},
+      },
     },
   };
 });

@@ -1,8 +1,11 @@
 // Applies the two transforms that Metro applies and Vite does not: JSX in .js
 // files, and the extraction of Reanimated's worklets.
+import {hash} from 'node:crypto';
+import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {transformAsync} from '@babel/core';
 import {transformWithOxc} from 'vite';
 
+const CACHE_DIRECTORY_URL = new URL('../../.cache/worklets/', import.meta.url);
 const JSX_LIBRARY_PATTERN =
   /node_modules\/(expo-checkbox|react-native-(actions-sheet|reanimated|scalable-image))\//;
 const WORKLET_LIBRARY_PATTERN =
@@ -27,7 +30,17 @@ async function transformWorklets(code, filename) {
   return result.code;
 }
 
+/** Babel is most of a build's time, so its output is cached by content. */
+async function transformWorkletsWithCache(code, filename) {
+  const cacheUrl = new URL(hash('sha1', filename + code), CACHE_DIRECTORY_URL);
+  if (!existsSync(cacheUrl)) {
+    writeFileSync(cacheUrl, await transformWorklets(code, filename));
+  }
+  return readFileSync(cacheUrl, 'utf8');
+}
+
 export function createReactNativePlugin() {
+  mkdirSync(CACHE_DIRECTORY_URL, {recursive: true});
   return {
     name: 'react-native',
     enforce: 'pre',
@@ -44,7 +57,7 @@ export function createReactNativePlugin() {
           return null;
         }
         const code = WORKLET_CODE_PATTERN.test(source)
-          ? await transformWorklets(source, id)
+          ? await transformWorkletsWithCache(source, id)
           : source;
         return transformWithOxc(code, id, {
           lang: 'jsx',
