@@ -9,7 +9,7 @@ import {
   buildItemUpserts,
   buildVersionInserts,
 } from './note_children';
-import {getNextPosition} from './note_positions';
+import {getNextPosition, POSITION_GAP} from './note_positions';
 import {getNote} from './note_records';
 import {
   deriveBodyColumns,
@@ -78,20 +78,27 @@ export function buildNoteInserts(db, records) {
   ];
 }
 
-/** Adds a note at the end of `fields.folderId` and returns its id. */
-export function createNote(db, fields) {
+/** Appends notes to a folder in one transaction, and returns their ids. */
+export function createNotes(db, folderId, notes) {
   return db.withWriteLock(async () => {
+    const firstPosition = await getNextPosition(db, folderId);
     const createdAt = Date.now();
-    const record = {
+    const records = notes.map((fields, index) => ({
       id: createId(),
-      position: await getNextPosition(db, fields.folderId),
+      position: firstPosition + index * POSITION_GAP,
       createdAt,
       updatedAt: createdAt,
       ...fields,
-    };
-    await db.batch(buildNoteInserts(db, [record]));
-    return record.id;
+      folderId,
+    }));
+    await db.batch(buildNoteInserts(db, records));
+    return records.map(record => record.id);
   });
+}
+
+export async function createNote(db, fields) {
+  const [noteId] = await createNotes(db, fields.folderId, [fields]);
+  return noteId;
 }
 
 export async function duplicateNote(db, noteId) {

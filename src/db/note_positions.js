@@ -2,7 +2,7 @@
 import {buildOrderBy, getNoteOrder} from './note_order';
 import {buildUpdate} from './statements';
 
-const POSITION_GAP = 2 ** 20;
+export const POSITION_GAP = 2 ** 20;
 
 function buildMaxPositionSelect(done) {
   return `SELECT coalesce(max(position), 0) FROM notes

@@ -1,3 +1,126 @@
-import {BaseModel} from './models/BaseModel';
+import {reaction} from 'mobx';
+import {addDisposer, flow} from 'mobx-state-tree';
+import {getNextPosition} from '../db/note_positions';
+import {updateNote} from '../db/note_updates';
+import {discardNote} from '../db/trash';
+import {QUICK_MEMOS_FOLDER} from '../rules/folders';
+import {STICKY_COLORS, STICKY_FONT} from '../theme/sticky_notes';
+import {createAutosave} from '../utils/autosave';
+import {CaptureDraft} from './models/CaptureDraft';
 
-export const CaptureStore = BaseModel.named('CaptureStore');
+/** Quick Memo. It only writes, so it also works while everything is locked. */
+export const CaptureStore = CaptureDraft.named('CaptureStore')
+  .volatile(() => ({
+    is_open: false,
+    folder_id: QUICK_MEMOS_FOLDER.id,
+    chosen_color: null,
+    stored_note: null,
+    save_error: null,
+  }))
+  .views(self => ({
+    get sticky_color() {
+      return self.chosen_color ?? STICKY_COLORS[0];
+    },
+    get folder_name() {
+      return (self.root.folders.getFolder(self.folder_id) ?? QUICK_MEMOS_FOLDER)
+        .name;
+    },
+    /** A to-do follows its folder's style unless a colour was chosen for it. */
+    get note_fields() {
+      const color = self.is_todo ? self.chosen_color : self.sticky_color;
+      return {
+        ...self.buildFields(self.text),
+        folderId: self.folder_id,
+        themeId: color?.themeId ?? null,
+        font: self.is_todo ? null : STICKY_FONT,
+      };
+    },
+  }))
+  .actions(self => ({
+    storeNote: flow(function* () {
+      const {db, root, stored_note: storedNote, note_fields: fields} = self;
+      const {folderId} = fields;
+      if (!self.text.trim()) {
+        if (storedNote) {
+          yield discardNote(db, storedNote.id);
+        }
+        self.stored_note = null;
+      } else if (storedNote) {
+        if (folderId !== storedNote.folderId) {
+          yield root.folders.ensureFolder(folderId);
+          fields.position = yield getNextPosition(db, folderId);
+        }
+        yield updateNote(db, storedNote.id, fields);
+        self.stored_note = {id: storedNote.id, folderId};
+      } else {
+        self.stored_note = {id: yield root.notes.createNote(fields), folderId};
+      }
+    }),
+    setSaveError(error) {
+      self.save_error = error;
+    },
+  }))
+  .actions(self => {
+    const autosave = createAutosave(self.storeNote, self.setSaveError);
+    return {
+      afterAttach() {
+        addDisposer(self, autosave.cancel);
+        addDisposer(
+          self,
+          reaction(() => self.root.app.is_foreground, autosave.schedule.flush),
+        );
+      },
+
+      /** Starts a memo. Text that failed to save is shown again instead. */
+      open({text = '', isTodo = false} = {}) {
+        self.is_open = true;
+        if (self.save_error) {
+          return;
+        }
+        self.clearText();
+        self.text = self.checkSize(text, isTodo) ? text : '';
+        self.is_todo = isTodo;
+        self.folder_id = QUICK_MEMOS_FOLDER.id;
+        self.chosen_color = null;
+        self.stored_note = null;
+      },
+
+      /** Resolves to false, keeping the text, if the memo was not stored. */
+      save() {
+        return autosave.flush();
+      },
+
+      close: flow(function* () {
+        if (yield self.save()) {
+          self.stored_note = null;
+          self.clearText();
+        }
+        self.is_open = false;
+      }),
+
+      setText(text) {
+        if (self.checkSize(text)) {
+          self.text = text;
+          autosave.schedule();
+        }
+      },
+      toggleTodo() {
+        if (self.checkSize(self.text, !self.is_todo)) {
+          self.is_todo = !self.is_todo;
+          autosave.schedule();
+        }
+      },
+      removeChip(chip) {
+        self.ignoreChip(chip);
+        autosave.schedule();
+      },
+      setColor(color) {
+        self.chosen_color = color;
+        autosave.schedule();
+      },
+      setFolder(folderId) {
+        self.folder_id = folderId;
+        autosave.schedule();
+      },
+    };
+  });

@@ -7,6 +7,7 @@ import {
   reorderFolders,
 } from '../db/folders';
 import {QUICK_MEMOS_FOLDER} from '../rules/folders';
+import {moveItem} from '../utils/move_item';
 import {Folder} from './models/Folder';
 import {LiveQuery} from './models/LiveQuery';
 
@@ -60,7 +61,13 @@ export const FolderStore = LiveQuery.named('FolderStore')
         await ensureQuickMemosFolder(self.db);
       }
     },
-    reorderFolders(folderIds) {
+    /** The indexes are those of `active`. */
+    moveFolder(fromIndex, toIndex) {
+      self.all.replace([
+        ...moveItem(self.active, fromIndex, toIndex),
+        ...self.trashed,
+      ]);
+      const folderIds = self.all.map(folder => folder.id);
       return self.root.toasts.reportFailure(reorderFolders(self.db, folderIds));
     },
   }));

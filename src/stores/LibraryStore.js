@@ -55,7 +55,9 @@ export const LibraryStore = BaseModel.named('LibraryStore')
       self.connection = null;
       self.unlocked_scopes = [];
       self.lock_revision += 1;
-      yield connection?.close();
+      if (connection) {
+        yield connection.close();
+      }
     }),
 
     incrementRevision() {

@@ -65,7 +65,7 @@ const RootStore = BaseModel.named('RootStore')
         self.startup_error = error;
         return;
       }
-      self.folders.setActive(true);
+      self.folders.subscribe();
       self.is_ready = true;
       // The first screen does not wait for these.
       yield Promise.all(

@@ -13,6 +13,7 @@ export const LIGHT_THEME = {
   onDanger: '#FFFFFF',
   sticky: '#FFE98A',
   onSticky: '#3A3108',
+  highlight: '#FFD84D',
   // Translucent, for controls that sit on the user's own colours.
   overlay: 'rgba(31, 38, 34, 0.07)',
   scrim: 'rgba(0, 0, 0, 0.5)',
@@ -33,6 +34,7 @@ export const DARK_THEME = {
   onDanger: '#35100C',
   sticky: '#EBD472',
   onSticky: '#3A3108',
+  highlight: '#FFD84D',
   overlay: 'rgba(236, 239, 236, 0.09)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

@@ -18,5 +18,6 @@ const useStyles = createThemedStyles(theme => ({
   danger: {color: theme.danger},
   onAccent: {color: theme.onAccent},
   onDanger: {color: theme.onDanger},
+  sticky: {color: theme.sticky},
   onSticky: {color: theme.onSticky},
 }));

@@ -1,7 +1,19 @@
 import {Pressable, StyleSheet} from 'react-native';
 
-/** A Pressable with the app's pressed and disabled appearance. */
-export function Touchable({role = 'button', label, style, disabled, ...props}) {
+const MENU_ACTIONS = [{name: 'menu', label: 'More'}];
+
+/**
+ * A Pressable with the app's pressed and disabled appearance. `onOpenMenu` runs
+ * on a long press and is also offered to screen readers as an action.
+ */
+export function Touchable({
+  role = 'button',
+  label,
+  style,
+  disabled,
+  onOpenMenu,
+  ...props
+}) {
   return (
     <Pressable
       role={role}
@@ -12,6 +24,11 @@ export function Touchable({role = 'button', label, style, disabled, ...props}) {
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...(onOpenMenu && {
+        accessibilityActions: MENU_ACTIONS,
+        onAccessibilityAction: onOpenMenu,
+        onLongPress: onOpenMenu,
+      })}
       {...props}
     />
   );

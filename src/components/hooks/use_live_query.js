@@ -5,8 +5,8 @@ import {useCallback} from 'react';
 export function useLiveQuery(liveQuery) {
   useFocusEffect(
     useCallback(() => {
-      liveQuery.setActive(true);
-      return () => liveQuery.setActive(false);
+      liveQuery.subscribe();
+      return liveQuery.unsubscribe;
     }, [liveQuery]),
   );
 }

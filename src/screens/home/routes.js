@@ -1,3 +1,12 @@
+import {FolderScreen} from './FolderScreen';
 import {HomeScreen} from './HomeScreen';
+import {ReorderFoldersScreen} from './ReorderFoldersScreen';
+import {TodayScreen} from './TodayScreen';
 
-export const HOME_SCREENS = {Home: {component: HomeScreen}};
+// With Metro's inline requires, getComponent defers a screen's module until use.
+export const HOME_SCREENS = {
+  Home: {component: HomeScreen},
+  Folder: {getComponent: () => FolderScreen},
+  Today: {getComponent: () => TodayScreen},
+  ReorderFolders: {getComponent: () => ReorderFoldersScreen},
+};

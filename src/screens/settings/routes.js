@@ -1,3 +1,9 @@
 import {SettingsScreen} from './SettingsScreen';
+import {TrashScreen} from './TrashScreen';
+import {TrashedFolderScreen} from './TrashedFolderScreen';
 
-export const SETTINGS_SCREENS = {Settings: {component: SettingsScreen}};
+export const SETTINGS_SCREENS = {
+  Settings: {getComponent: () => SettingsScreen},
+  Trash: {getComponent: () => TrashScreen},
+  TrashedFolder: {getComponent: () => TrashedFolderScreen},
+};

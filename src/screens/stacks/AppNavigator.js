@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useMemo} from 'react';
+import {CaptureLinkHandler} from '../../components/capture/capture_link_handler';
 import {useStores} from '../../components/hooks/use_stores';
 import {useTheme} from '../../components/hooks/use_theme';
 import {LockBoundary} from '../../components/locks/lock_boundary';
@@ -39,6 +40,7 @@ export const AppNavigator = observer(function AppNavigator() {
         <StartupScreen />
       )}
       <SheetLayer index={0} />
+      <CaptureLinkHandler />
     </NavigationContainer>
   );
 });

@@ -4,7 +4,9 @@ import Folders from 'lucide-react-native/icons/folders';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useNotificationTaps} from '../../components/calendar/use_notification_taps';
 import {Icon} from '../../components/controls/icon';
+import {usePreloadEditor} from '../../components/editor/use_preload_editor';
 import {useTheme} from '../../components/hooks/use_theme';
 import {useWindowLayout} from '../../components/hooks/use_window_layout';
 import {TYPOGRAPHY} from '../../theme/tokens';
@@ -45,6 +47,8 @@ export function MainTabs() {
   const theme = useTheme();
   const {bottom} = useSafeAreaInsets();
   const {isWide} = useWindowLayout();
+  useNotificationTaps();
+  usePreloadEditor();
   return (
     <Tabs.Navigator
       screenOptions={{

@@ -11,10 +11,12 @@ import {createStack} from './create_stack';
 export const HomeStack = createStack({...HOME_SCREENS, ...TRANSFER_SCREENS});
 
 export const CalendarStack = createStack({
-  Calendar: {component: CalendarScreen},
+  Calendar: {getComponent: () => CalendarScreen},
 });
 
-export const SearchStack = createStack({Search: {component: SearchScreen}});
+export const SearchStack = createStack({
+  Search: {getComponent: () => SearchScreen},
+});
 
 export const SettingsStack = createStack({
   ...SETTINGS_SCREENS,

@@ -4,7 +4,7 @@ import {addDisposer, flow, isAlive} from 'mobx-state-tree';
 import {BaseModel} from './BaseModel';
 
 /**
- * Holds the result of a database query. While active, it reloads after each
+ * Holds the result of a database query. While subscribed, it reloads after each
  * write and each change of `parameters`; when a lock closes, it is cleared.
  * A derived model defines `fetchResult()` and, if it has any, `parameters`.
  */
@@ -12,7 +12,7 @@ export const LiveQuery = BaseModel.named('LiveQuery')
   .volatile(() => ({
     result: null,
     error: null,
-    is_active: false,
+    subscriber_count: 0,
     is_fetching: false,
     request_id: 0,
   }))
@@ -25,7 +25,7 @@ export const LiveQuery = BaseModel.named('LiveQuery')
     afterAttach() {
       const {library} = self.root;
       const getReloadKey = () =>
-        self.is_active && library.is_open
+        self.subscriber_count > 0 && library.is_open
           ? [library.revision, self.parameters]
           : null;
       addDisposer(
@@ -41,8 +41,12 @@ export const LiveQuery = BaseModel.named('LiveQuery')
       );
     },
 
-    setActive(isActive) {
-      self.is_active = isActive;
+    subscribe() {
+      self.subscriber_count += 1;
+    },
+
+    unsubscribe() {
+      self.subscriber_count -= 1;
     },
 
     setResult(result) {

@@ -1,0 +1,3 @@
+export function EditionRow() {
+  return null;
+}

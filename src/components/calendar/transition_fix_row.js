@@ -1,0 +1,3 @@
+export function TransitionFixRow() {
+  return null;
+}

@@ -1,0 +1,74 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {observer} from 'mobx-react';
+import {TextInput, View} from 'react-native';
+import {CENTERED_COLUMN, GAP, MARGIN, TYPOGRAPHY} from '../../theme/tokens';
+import {Button} from '../controls/button';
+import {Icon} from '../controls/icon';
+import {createThemedStyles, useTheme} from '../hooks/use_theme';
+import {Card} from '../layout/card';
+import {CaptureChips} from './capture_chips';
+
+/** The input is multiline so that pasted line breaks reach the TodoEntry. */
+export const AddTodoRow = observer(function AddTodoRow({entry, color}) {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <Card>
+        {entry.chips.length > 0 && (
+          <View style={styles.chips}>
+            <CaptureChips chips={entry.chips} onRemove={entry.ignoreChip} />
+          </View>
+        )}
+        <View style={styles.row}>
+          <Icon icon={Plus} color={color} />
+          <TextInput
+            aria-label="Add a to-do"
+            placeholder="Add a to-do"
+            placeholderTextColor={theme.muted}
+            multiline
+            rows={1}
+            disableFullscreenUI
+            value={entry.text}
+            onChangeText={entry.setText}
+            style={styles.input}
+          />
+          {entry.text.trim() !== '' && (
+            <Button label="Add" variant="text" onPress={() => entry.submit()} />
+          )}
+        </View>
+      </Card>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(theme => ({
+  container: {
+    ...CENTERED_COLUMN,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 8,
+  },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    paddingHorizontal: GAP,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingLeft: 14,
+    paddingRight: 6,
+  },
+  input: {
+    ...TYPOGRAPHY.body,
+    flex: 1,
+    maxHeight: 120,
+    paddingTop: 14,
+    paddingBottom: 14,
+    color: theme.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,20 @@
+import {when} from 'mobx';
+import {useEffect, useEffectEvent} from 'react';
+import {parseCaptureLink} from '../../rules/capture';
+import {useStores} from '../hooks/use_stores';
+import {useQuickMemo} from './use_quick_memo';
+
+/** Opens Quick Memo for capture links and the app icon's menu. */
+export function CaptureLinkHandler() {
+  const root = useStores();
+  const openQuickMemo = useQuickMemo();
+  const handleUrl = useEffectEvent(async url => {
+    const initialValues = parseCaptureLink(url);
+    if (initialValues) {
+      await when(() => root.is_ready);
+      openQuickMemo(initialValues);
+    }
+  });
+  useEffect(() => root.services.links.subscribe(url => handleUrl(url)), [root]);
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FolderGate({children}) {
+  return children;
+}

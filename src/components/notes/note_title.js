@@ -1,0 +1,50 @@
+import {StyleSheet, View} from 'react-native';
+import {getDisplayTitle} from '../../rules/note_preview';
+import {PRIORITY_LABELS} from '../../rules/note_types';
+import {getFontStyle} from '../../theme/fonts';
+import {Text} from '../controls/text';
+import {IconBadge} from '../style/icon_badge';
+
+/** A note's title in its font, between its own icon and its priority. */
+export function NoteTitle({
+  note,
+  noteStyle,
+  isBold = true,
+  numberOfLines = 1,
+  style,
+}) {
+  const {background, color, font, icon} = noteStyle;
+  return (
+    <View style={styles.row}>
+      {(note.icon !== null || note.color !== null) && (
+        <IconBadge icon={icon} color={color} size={20} />
+      )}
+      <Text
+        numberOfLines={numberOfLines}
+        style={[
+          styles.title,
+          getFontStyle(font, {isBold}),
+          {color: note.done ? background.mutedInk : background.ink},
+          note.done && styles.doneTitle,
+          style,
+        ]}>
+        {getDisplayTitle(note)}
+      </Text>
+      {note.priority > 0 && !note.done && (
+        <Text
+          variant="label"
+          role="img"
+          aria-label={`${PRIORITY_LABELS[note.priority]} priority`}
+          style={{color: background.dangerInk}}>
+          {'!'.repeat(note.priority)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  title: {flex: 1},
+  doneTitle: {textDecorationLine: 'line-through'},
+});

@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+import {isTodo} from '../../rules/note_types';
+import {GAP, MARGIN} from '../../theme/tokens';
+import {Backdrop} from '../style/backdrop';
+import {DoneCheckbox} from './done_checkbox';
+import {NoteTouchable} from './note_touchable';
+import {SwipeActions} from './swipe_actions';
+
+/** The frame of a full-width note row: background, checkbox, tap and swipe. */
+export function SwipeableNoteRow({
+  note,
+  noteStyle,
+  isDraggable,
+  onOpenMenu,
+  trailing,
+  children,
+}) {
+  return (
+    <SwipeActions note={note} onOpenMenu={onOpenMenu}>
+      <View style={styles.row}>
+        <Backdrop background={noteStyle.background} />
+        <DoneCheckbox
+          note={note}
+          noteStyle={noteStyle}
+          style={styles.checkbox}
+        />
+        <NoteTouchable
+          note={note}
+          isDraggable={isDraggable}
+          onOpenMenu={onOpenMenu}
+          style={[
+            styles.touchable,
+            isTodo(note) && styles.touchableAfterCheckbox,
+          ]}>
+          <View style={styles.content}>{children}</View>
+          {trailing}
+        </NoteTouchable>
+      </View>
+    </SwipeActions>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  checkbox: {marginLeft: 4},
+  touchable: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 10,
+  },
+  touchableAfterCheckbox: {paddingLeft: 2},
+  content: {flex: 1, gap: 1},
+});

@@ -1,0 +1,3 @@
+export function RestyleNotesSheet() {
+  return null;
+}

@@ -1,0 +1,84 @@
+// Converts text from Quick Memo or the add row into note fields.
+import {findChips, splitAtChips} from './capture_chips';
+import {truncateText} from './graphemes';
+import {
+  buildChecklistHtml,
+  convertTextToHtml,
+  splitLines,
+} from './html/text_to_html';
+import {MAX_TITLE_LENGTH} from './limits';
+import {getDatePart, getTimePart} from './wall_clock';
+
+const CAPTURE_LINK_PATTERN = /^tuckleaf:\/*(memo|todo)\/?(?:\?(.*))?$/is;
+
+/** Returns the first non-empty line together with the blank lines before it. */
+export function getTitleLine(text) {
+  return text.match(/^\s*.*/)[0];
+}
+
+function removeChipPhrases(line, chips) {
+  return splitAtChips(line, chips)
+    .filter(segment => !segment.isMarked)
+    .map(segment => segment.text.trimEnd())
+    .join('')
+    .trim();
+}
+
+/** Splits `text` at the title limit, between words where there is a space. */
+export function splitLongTitle(text) {
+  const head = truncateText(text, MAX_TITLE_LENGTH);
+  const spaceIndex = head === text ? -1 : text.lastIndexOf(' ', head.length);
+  const title = spaceIndex > 0 ? text.slice(0, spaceIndex) : head;
+  return {title, overflow: text.slice(title.length).trimStart()};
+}
+
+/** The first line is the title, and each further line is a sub-item. */
+export function buildTodoFields(text, now, ignoredKeys) {
+  const titleLine = getTitleLine(text);
+  const chips = findChips(titleLine, now, ignoredKeys);
+  const getValue = kind => chips.find(chip => chip.kind === kind)?.value;
+  const {title, overflow} = splitLongTitle(
+    removeChipPhrases(titleLine, chips) || titleLine.trim(),
+  );
+  const itemTexts = splitLines(text.slice(titleLine.length))
+    .map(line => line.trim())
+    .filter(Boolean);
+  const repeat = getValue('repeat') ?? 'none';
+  const dueAt =
+    getValue('due') ?? (repeat === 'none' ? null : getDatePart(now));
+  return {
+    type: 'todo',
+    title,
+    bodyHtml: convertTextToHtml(overflow) + buildChecklistHtml(itemTexts),
+    dueAt,
+    alarmAt: dueAt && getTimePart(dueAt) ? dueAt : null,
+    repeat,
+    priority: getValue('priority') ?? 0,
+    tags: chips.filter(chip => chip.kind === 'tag').map(chip => chip.value),
+  };
+}
+
+/** Also resets the fields that the same draft had while it was a to-do. */
+export function buildMemoFields(text) {
+  return {
+    type: 'quick',
+    title: '',
+    bodyHtml: convertTextToHtml(text),
+    dueAt: null,
+    alarmAt: null,
+    repeat: 'none',
+    priority: 0,
+    tags: [],
+  };
+}
+
+/** Returns `{isTodo, text}`, or null if `url` is not a capture link. */
+export function parseCaptureLink(url) {
+  const match = url.match(CAPTURE_LINK_PATTERN);
+  return (
+    match && {
+      isTodo: match[1].toLowerCase() === 'todo',
+      text: new URLSearchParams(match[2]).get('text') ?? '',
+    }
+  );
+}

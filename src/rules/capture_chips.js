@@ -1,0 +1,93 @@
+// A chip is `{kind, value, phrases}`: a field of a to-do, with the typed phrases
+// that it was parsed from.
+import uniqBy from 'lodash/uniqBy';
+import {
+  combineDateAndTime,
+  DATE_PHRASE,
+  resolvePhrase,
+  SHORT_WEEKDAY,
+  TIME_PHRASE,
+  WEEKDAY,
+} from './capture_dates';
+import {isWithinLength} from './graphemes';
+import {MAX_TAG_LENGTH} from './limits';
+import {normalizeTag} from './tags';
+import {splitAtRanges} from './text_segments';
+
+const REPEATS_BY_UNIT = {
+  day: 'daily',
+  week: 'weekly',
+  month: 'monthly',
+  year: 'yearly',
+};
+
+const createPattern = phrase =>
+  new RegExp(`(?<=^|\\s)(?:${phrase})(?=[,.;?!]*(?:$|\\s))`, 'giu');
+
+const PATTERNS = {
+  date: createPattern(`(?<!(?:every|last) )(?:${DATE_PHRASE})`),
+  time: createPattern(TIME_PHRASE),
+  repeat: createPattern(
+    `every (?:day|week|month|year|${WEEKDAY}|${SHORT_WEEKDAY})`,
+  ),
+  tag: createPattern('#\\p{N}*\\p{L}[\\p{L}\\p{M}\\p{N}_-]*'),
+  priority: createPattern('!{1,3}(?!!)'),
+};
+
+function findPhrases(text, kind) {
+  return Array.from(text.matchAll(PATTERNS[kind]), match => ({
+    text: match[0],
+    key: `${kind}:${match[0].toLowerCase()}`,
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
+function createChip(kind, value, phrases) {
+  return {kind, value, phrases};
+}
+
+function findDueChip(getPhrases, repeatPhrase, now) {
+  const resolve = phrase => (phrase ? resolvePhrase(phrase.text, now) : null);
+  const datePhrase = getPhrases('date').findLast(resolve);
+  const timePhrase = getPhrases('time').findLast(resolve);
+  const weekdayPhrase = repeatPhrase && {text: repeatPhrase.text.split(' ')[1]};
+  const phrases = [datePhrase, timePhrase].filter(Boolean);
+  const dueAt = combineDateAndTime(
+    resolve(datePhrase ?? weekdayPhrase),
+    resolve(timePhrase),
+    now,
+  );
+  return dueAt && createChip('due', dueAt, phrases);
+}
+
+function findRepeatChip(phrase) {
+  const unit = phrase.text.split(' ')[1].toLowerCase();
+  return createChip('repeat', REPEATS_BY_UNIT[unit] ?? 'weekly', [phrase]);
+}
+
+/** Phrases whose key is in `ignoredKeys` stay ordinary text. */
+export function findChips(text, now, ignoredKeys = []) {
+  const getPhrases = kind =>
+    findPhrases(text, kind).filter(({key}) => !ignoredKeys.includes(key));
+  const repeatPhrase = getPhrases('repeat').at(-1);
+  const priorityPhrase = getPhrases('priority').at(-1);
+  const tagChips = uniqBy(getPhrases('tag'), 'key')
+    .map(phrase => createChip('tag', normalizeTag(phrase.text), [phrase]))
+    .filter(chip => isWithinLength(chip.value, MAX_TAG_LENGTH));
+  return [
+    findDueChip(getPhrases, repeatPhrase, now),
+    repeatPhrase && findRepeatChip(repeatPhrase),
+    ...tagChips,
+    priorityPhrase &&
+      createChip('priority', priorityPhrase.text.length, [priorityPhrase]),
+  ].filter(Boolean);
+}
+
+/** Splits `text` into `{text, isMarked}` segments at the chips' phrases. */
+export function splitAtChips(text, chips) {
+  return splitAtRanges(
+    text,
+    chips.flatMap(chip => chip.phrases),
+  );
+}

@@ -1,0 +1,67 @@
+import {reaction} from 'mobx';
+import {addDisposer, flow, getParent} from 'mobx-state-tree';
+import {createNotes} from '../../db/note_inserts';
+import {splitLines} from '../../rules/html/text_to_html';
+import {CaptureDraft} from './CaptureDraft';
+
+const LIST_MARKER_PATTERN = /^\s*(?:[-*•]\s+)?(?:(?:\[ ?\]|☐)\s*)?/;
+
+function parseTodoLines(text) {
+  return splitLines(text)
+    .map(line => line.replace(LIST_MARKER_PATTERN, ''))
+    .filter(line => line.trim());
+}
+
+/** The add row of the To-do view. A line break stores the lines before it. */
+export const TodoEntry = CaptureDraft.named('TodoEntry')
+  .volatile(() => ({submitted_text: ''}))
+  .actions(self => ({
+    afterAttach() {
+      addDisposer(
+        self,
+        reaction(() => self.root.app.is_foreground, self.submit),
+      );
+    },
+
+    setText(nativeText) {
+      // When typing outruns JavaScript, the native field is not cleared in time
+      // and reports the submitted text again in front of the new characters.
+      const isStale =
+        nativeText.length > self.submitted_text.length &&
+        nativeText.startsWith(self.submitted_text);
+      if (!isStale) {
+        self.submitted_text = '';
+      }
+      const text = nativeText.slice(self.submitted_text.length);
+      if (!self.checkSize(text)) {
+        return;
+      }
+      self.text = text;
+      if (splitLines(text).length > 1) {
+        self.submitted_text = nativeText;
+        self.submit();
+      }
+    },
+
+    submit: flow(function* () {
+      const folderNotes = getParent(self);
+      const lines = parseTodoLines(self.text);
+      const todos = lines.map(line => self.buildFields(line));
+      self.clearText();
+      if (todos.length === 0) {
+        return;
+      }
+      try {
+        const noteIds = yield createNotes(
+          self.db,
+          folderNotes.folder_id,
+          todos,
+        );
+        yield folderNotes.revealNote(noteIds.at(-1));
+      } catch (error) {
+        self.submitted_text = '';
+        self.text = [self.text, ...lines].filter(Boolean).join('\n');
+        self.root.toasts.showError(error);
+      }
+    }),
+  }));
