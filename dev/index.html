@@ -22,6 +22,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="./touch_behavior.js"></script>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

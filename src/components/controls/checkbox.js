@@ -15,6 +15,9 @@ export function Checkbox({
   style,
 }) {
   const theme = useTheme();
+  const boxColors = isChecked
+    ? {borderColor: checkedColor, backgroundColor: checkedColor}
+    : {borderColor: uncheckedColor ?? theme.muted};
   return (
     <Touchable
       role="checkbox"
@@ -22,11 +25,11 @@ export function Checkbox({
       aria-checked={isChecked}
       style={[iconButtonStyles.target, style]}
       onPress={() => onChange(!isChecked)}>
-      <View aria-hidden inert style={styles.decoration}>
+      <View aria-hidden inert style={[styles.box, boxColors]}>
         <ExpoCheckbox
           value={isChecked}
-          color={isChecked ? checkedColor : (uncheckedColor ?? theme.muted)}
-          style={styles.box}
+          color="transparent"
+          style={[styles.tick, !isChecked && styles.hidden]}
         />
       </View>
     </Touchable>
@@ -34,6 +37,7 @@ export function Checkbox({
 }
 
 const styles = StyleSheet.create({
-  decoration: {pointerEvents: 'none'},
-  box: {width: 24, height: 24, borderRadius: 7, overflow: 'hidden'},
+  box: {padding: 2, borderWidth: 2, borderRadius: 7, pointerEvents: 'none'},
+  tick: {width: 16, height: 16, borderWidth: 0},
+  hidden: {opacity: 0},
 });

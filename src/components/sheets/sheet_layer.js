@@ -29,7 +29,7 @@ export const SheetLayer = observer(function SheetLayer({index}) {
   }, [index, sheet, sheets]);
 
   if (!sheet) {
-    return <ToastBar />;
+    return <ToastBar isAboveSheet={index > 0} />;
   }
 
   function handleError(error) {

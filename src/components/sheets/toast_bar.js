@@ -13,7 +13,8 @@ import {ThemeContext} from '../hooks/use_theme';
 const TAB_BAR_CLEARANCE = 140;
 const KEYBOARD_CLEARANCE = 76;
 
-export const ToastBar = observer(function ToastBar() {
+/** Above a sheet the toast is at the top, where it covers none of the choices. */
+export const ToastBar = observer(function ToastBar({isAboveSheet}) {
   const {toasts} = useStores();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
@@ -40,7 +41,11 @@ export const ToastBar = observer(function ToastBar() {
   );
   return (
     <ThemeContext value={DARK_THEME}>
-      <View style={[styles.anchor, {bottom}]}>
+      <View
+        style={[
+          styles.anchor,
+          isAboveSheet ? {top: insets.top + 8} : {bottom},
+        ]}>
         <View role="status" style={styles.bar}>
           <Text variant="detail" style={styles.message}>
             {toast.message}
