@@ -26,6 +26,8 @@ const nodeProject = {
       },
     ],
   },
+  // Jest 29 cannot resolve this package's nested export patterns.
+  moduleNameMapper: {'^chrono-node/en$': require.resolve('chrono-node/en')},
   transformIgnorePatterns: [
     `/node_modules/(?!(.*/node_modules/)?(${ESM_PACKAGES.join('|')})/)`,
   ],
