@@ -11,8 +11,15 @@ registerFonts();
 
 const store = createRootStore(createPreviewServices());
 store.start();
+
 // For the browser's console, tests and benchmarks.
-window.tuckleaf = {store};
+window.tuckleaf = {
+  store,
+  async addSampleLibrary(options) {
+    const {addSampleLibrary} = await import('./samples/sample_library');
+    return addSampleLibrary(store.db, options);
+  },
+};
 
 await startFileServer();
 AppRegistry.registerComponent('main', () => () => <App store={store} />);
