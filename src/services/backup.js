@@ -1,1 +1,5 @@
-export const BACKUP_SERVICES = {};
+export const BACKUP_SERVICES = {
+  // getEdition() resolves to 'lite' or 'full', and is read again after the
+  // other two.
+  entitlements: ['getEdition', 'purchaseFull', 'restore'],
+};

@@ -1,3 +1,5 @@
+import {entitlements} from './entitlements';
+
 export function createBackupServices() {
-  return {};
+  return {entitlements};
 }

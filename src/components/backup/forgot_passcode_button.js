@@ -1,0 +1,3 @@
+export function ForgotPasscodeButton() {
+  return null;
+}

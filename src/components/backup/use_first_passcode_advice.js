@@ -1,0 +1,3 @@
+export function useFirstPasscodeAdvice() {
+  return async function showFirstPasscodeAdvice() {};
+}
