@@ -73,17 +73,13 @@ export async function countDoneNotes(db, folderId) {
   return doneCount;
 }
 
-/** Lists open to-dos of all folders: today's first, then older overdue ones. */
+/** Lists the due and overdue to-dos of all folders, earliest first. */
 export async function listDueTodos(db, today, {after, limit = PAGE_SIZE} = {}) {
   const rows = await db.query(
     `SELECT ${SUMMARY_COLUMNS} FROM visible_notes AS note
-     WHERE done = 0 AND deadline <= ?1 AND (deadline, serial) < (?1, ?2)
-     ORDER BY deadline DESC, serial DESC LIMIT ?3`,
-    [
-      after?.deadline ?? getEndOfDay(today),
-      after?.serial ?? Number.MAX_SAFE_INTEGER,
-      limit,
-    ],
+     WHERE done = 0 AND deadline <= ? AND (deadline, serial) > (?, ?)
+     ORDER BY deadline, serial LIMIT ?`,
+    [getEndOfDay(today), after?.deadline ?? '', after?.serial ?? 0, limit],
   );
   return rows.map(parseNoteRow);
 }

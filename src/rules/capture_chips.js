@@ -1,9 +1,9 @@
 // A chip is `{kind, value, phrases}`: a field of a to-do, with the typed phrases
 // that it was parsed from.
-import uniqBy from 'lodash/uniqBy';
+import groupBy from 'lodash/groupBy';
 import {
-  combineDateAndTime,
   DATE_PHRASE,
+  resolveDueAt,
   resolvePhrase,
   SHORT_WEEKDAY,
   TIME_PHRASE,
@@ -47,22 +47,26 @@ function createChip(kind, value, phrases) {
   return {kind, value, phrases};
 }
 
+function getRepeatUnit(repeatPhrase) {
+  return repeatPhrase?.text.split(' ')[1].toLowerCase();
+}
+
 function findDueChip(getPhrases, repeatPhrase, now) {
-  const resolve = phrase => (phrase ? resolvePhrase(phrase.text, now) : null);
-  const datePhrase = getPhrases('date').findLast(resolve);
-  const timePhrase = getPhrases('time').findLast(resolve);
-  const weekdayPhrase = repeatPhrase && {text: repeatPhrase.text.split(' ')[1]};
-  const phrases = [datePhrase, timePhrase].filter(Boolean);
-  const dueAt = combineDateAndTime(
-    resolve(datePhrase ?? weekdayPhrase),
-    resolve(timePhrase),
+  const isValid = phrase => resolvePhrase(phrase.text, now) !== null;
+  const datePhrase = getPhrases('date').findLast(isValid);
+  const timePhrase = getPhrases('time').findLast(isValid);
+  const dueAt = resolveDueAt(
+    datePhrase?.text ?? getRepeatUnit(repeatPhrase),
+    timePhrase?.text,
     now,
   );
-  return dueAt && createChip('due', dueAt, phrases);
+  return (
+    dueAt && createChip('due', dueAt, [datePhrase, timePhrase].filter(Boolean))
+  );
 }
 
 function findRepeatChip(phrase) {
-  const unit = phrase.text.split(' ')[1].toLowerCase();
+  const unit = getRepeatUnit(phrase);
   return createChip('repeat', REPEATS_BY_UNIT[unit] ?? 'weekly', [phrase]);
 }
 
@@ -72,8 +76,8 @@ export function findChips(text, now, ignoredKeys = []) {
     findPhrases(text, kind).filter(({key}) => !ignoredKeys.includes(key));
   const repeatPhrase = getPhrases('repeat').at(-1);
   const priorityPhrase = getPhrases('priority').at(-1);
-  const tagChips = uniqBy(getPhrases('tag'), 'key')
-    .map(phrase => createChip('tag', normalizeTag(phrase.text), [phrase]))
+  const tagChips = Object.values(groupBy(getPhrases('tag'), 'key'))
+    .map(phrases => createChip('tag', normalizeTag(phrases[0].text), phrases))
     .filter(chip => isWithinLength(chip.value, MAX_TAG_LENGTH));
   return [
     findDueChip(getPhrases, repeatPhrase, now),

@@ -1,6 +1,6 @@
 // chrono reads almost any word as a date ("sun", "May", "night"), so it only
 // resolves the phrases that these patterns accept.
-import {GB as chrono} from 'chrono-node/en';
+import {casual as chrono} from 'chrono-node/en';
 import {
   addWallDays,
   getDatePart,
@@ -13,8 +13,10 @@ import {
 
 export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 export const SHORT_WEEKDAY = '(?:mon|tues?|wed|thu(?:rs)?|fri|sat|sun)';
+const WEEKDAY_PATTERN = new RegExp(`(?:${WEEKDAY}|${SHORT_WEEKDAY})$`, 'i');
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t(?:ember)?)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
+const MONTH_PATTERN = new RegExp(`\\b${MONTH}\\b`, 'i');
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
 const CLOCK_TIME = '(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d)';
 
@@ -47,15 +49,24 @@ export function resolvePhrase(phrase, now) {
   if (getTimePart(now)) {
     return resolvePhrase(phrase, getDatePart(now));
   }
-  const hasUnreadDigits = /\d/.test(phrase.slice(0, result.index));
-  return hasUnreadDigits ? null : toWallDate(start.date());
+  // chrono reads an impossible date, such as "31 February", as a bare month.
+  const isBareMonth = MONTH_PATTERN.test(phrase) && !start.isCertain('day');
+  return isBareMonth ? null : toWallDate(start.date());
 }
 
-/** A time without a date means its next occurrence. */
-export function combineDateAndTime(date, time, now) {
-  if (!time) {
+/** A time, or a weekday and time, that has passed means its next occurrence. */
+export function resolveDueAt(datePhrase, timePhrase, now) {
+  const date = datePhrase ? resolvePhrase(datePhrase, now) : null;
+  if (!timePhrase) {
     return date;
   }
-  const dueAt = joinWallClock(getDatePart(date ?? now), getTimePart(time));
-  return date || dueAt > now ? dueAt : addWallDays(dueAt, 1);
+  const time = getTimePart(resolvePhrase(timePhrase, now));
+  const dueAt = joinWallClock(getDatePart(date ?? now), time);
+  if (dueAt > now) {
+    return dueAt;
+  }
+  if (!date) {
+    return addWallDays(dueAt, 1);
+  }
+  return WEEKDAY_PATTERN.test(datePhrase) ? addWallDays(dueAt, 7) : dueAt;
 }

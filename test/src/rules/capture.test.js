@@ -1,0 +1,148 @@
+import {
+  buildMemoFields,
+  buildTodoFields,
+  parseCaptureLink,
+} from '../../../src/rules/capture';
+import {findChips} from '../../../src/rules/capture_chips';
+
+const THURSDAY_AFTERNOON = '2027-01-07T14:30';
+
+const parseTodo = text => buildTodoFields(text, THURSDAY_AFTERNOON);
+
+test.each([
+  ['today', '2027-01-07'],
+  ['tonight', '2027-01-07'],
+  ['Tomorrow', '2027-01-08'],
+  ['tomorrow 3pm', '2027-01-08T15:00'],
+  ['tomorrow at 3 PM', '2027-01-08T15:00'],
+  ['at 9.30am tomorrow', '2027-01-08T09:30'],
+  ['16:45', '2027-01-07T16:45'],
+  ['9am', '2027-01-08T09:00'],
+  ['at noon', '2027-01-08T12:00'],
+  ['monday', '2027-01-11'],
+  ['by Friday', '2027-01-08'],
+  ['thursday', '2027-01-07'],
+  ['thursday 9am', '2027-01-14T09:00'],
+  ['on sat', '2027-01-09'],
+  ['sun 10am', '2027-01-10T10:00'],
+  ['next week', '2027-01-14'],
+  ['in 3 days', '2027-01-10'],
+  ['in 20 minutes', '2027-01-07T14:50'],
+  ['in an hour', '2027-01-07T15:30'],
+  ['7 jan', '2027-01-07'],
+  ['on 3rd of May', '2027-05-03'],
+  ['March 14', '2027-03-14'],
+  ['2 January', '2028-01-02'],
+  ['2027-02-28', '2027-02-28'],
+])('"Call Sam %s" is due at %s', (phrase, dueAt) => {
+  expect(parseTodo(`Call Sam ${phrase}`)).toMatchObject({
+    title: 'Call Sam',
+    dueAt,
+  });
+});
+
+test.each([
+  'buy sun cream',
+  'put on sun cream',
+  'call May',
+  '2 apples',
+  'room 5',
+  'movie night',
+  'Weekly report',
+  'run for 30 minutes',
+  'add 1/2 cup of sugar',
+  'print tomorrow’s agenda',
+  'minutes from last monday',
+  'pay on 31 February',
+  'March 45 miles',
+  'meet at 25:00',
+  'book seat #12',
+  'learn C#',
+  'Well done!',
+  'wow !!!!',
+])('"%s" stays text', text => {
+  expect(parseTodo(text)).toMatchObject({
+    title: text,
+    dueAt: null,
+    repeat: 'none',
+    priority: 0,
+    tags: [],
+  });
+});
+
+test('a typed time sets the alarm', () => {
+  expect(parseTodo('Dentist tomorrow 3pm').alarmAt).toBe('2027-01-08T15:00');
+});
+
+test('a date without a time sets no alarm', () => {
+  expect(parseTodo('Dentist tomorrow').alarmAt).toBeNull();
+});
+
+test.each([
+  ['every monday', 'weekly', '2027-01-11'],
+  ['every Monday 8am', 'weekly', '2027-01-11T08:00'],
+  ['every day', 'daily', '2027-01-07'],
+  ['every month 31 jan', 'monthly', '2027-01-31'],
+  ['every year', 'yearly', '2027-01-07'],
+])('"Bins %s" repeats %s from %s', (phrase, repeat, dueAt) => {
+  expect(parseTodo(`Bins ${phrase}`)).toMatchObject({
+    title: 'Bins',
+    repeat,
+    dueAt,
+  });
+});
+
+test('tags and priority leave the title', () => {
+  expect(parseTodo('Fix #Home the !! tap #diy #home')).toMatchObject({
+    title: 'Fix the tap',
+    tags: ['home', 'diy'],
+    priority: 2,
+  });
+});
+
+test('a removed chip keeps its words in the title', () => {
+  const text = 'Watch Tomorrow Never Dies';
+  const [{phrases}] = findChips(text, THURSDAY_AFTERNOON);
+  expect(
+    buildTodoFields(text, THURSDAY_AFTERNOON, [phrases[0].key]),
+  ).toMatchObject({title: text, dueAt: null});
+});
+
+test('further lines become sub-items', () => {
+  expect(parseTodo('Pack\r\nSocks\n\n<Hat>').bodyHtml).toBe(
+    '<ul data-type="taskList"><li data-checked="false"><p>Socks</p></li><li data-checked="false"><p>&lt;Hat&gt;</p></li></ul>',
+  );
+});
+
+test('a long title continues in the body at a word boundary', () => {
+  const title = Array(20).fill('apple').join(' ');
+  expect(parseTodo(`${title} banana cherry`)).toMatchObject({
+    title,
+    bodyHtml: '<p>banana cherry</p>',
+  });
+});
+
+test('a long title is not cut inside an emoji', () => {
+  const family = '👨‍👩‍👧';
+  expect(parseTodo(family.repeat(121))).toMatchObject({
+    title: family.repeat(120),
+    bodyHtml: `<p>${family}</p>`,
+  });
+});
+
+test('a memo keeps its blank lines, spaces and markup characters', () => {
+  expect(buildMemoFields('a  b\n\n<d> & e').bodyHtml).toBe(
+    '<p>a  b</p><p></p><p>&lt;d&gt; &amp; e</p>',
+  );
+});
+
+test.each([
+  ['tuckleaf://memo', {isTodo: false, text: ''}],
+  ['tuckleaf://todo?text=Milk%20%26+eggs', {isTodo: true, text: 'Milk & eggs'}],
+  ['tuckleaf://todo/?text=Tap #home', {isTodo: true, text: 'Tap #home'}],
+  ['tuckleaf://memo?text=100%', {isTodo: false, text: '100%'}],
+  ['tuckleaf://settings', null],
+  ['https://example.com/memo', null],
+])('parseCaptureLink(%s)', (url, expected) => {
+  expect(parseCaptureLink(url)).toEqual(expected);
+});

@@ -1,0 +1,93 @@
+import {when} from 'mobx';
+import {failNextWrite} from '../../support/faults';
+import {createTestFolder} from '../../support/test_database';
+import {startStore} from '../../support/test_store';
+
+let store;
+let capture;
+
+beforeEach(async () => {
+  store = await startStore();
+  capture = store.capture;
+  capture.open();
+});
+
+function listStoredNotes() {
+  return store.db.query('SELECT * FROM notes JOIN note_bodies ON noteId = id');
+}
+
+test('several saves of one memo store one note', async () => {
+  capture.setText('Pay');
+  capture.save();
+  capture.setText('Pay rent');
+  await capture.close();
+  expect(await listStoredNotes()).toMatchObject([
+    {type: 'quick', plainText: 'Pay rent'},
+  ]);
+});
+
+test('a pause in typing stores the memo', async () => {
+  capture.setText('Pay rent');
+  await when(() => capture.stored_note !== null);
+  expect(await listStoredNotes()).toMatchObject([{plainText: 'Pay rent'}]);
+});
+
+test('an empty memo creates no folder', async () => {
+  await capture.close();
+  expect(await store.db.query('SELECT * FROM folders')).toEqual([]);
+});
+
+test('a memo that is erased after a save is dropped', async () => {
+  capture.setText('Pay rent');
+  await capture.save();
+  capture.setText(' ');
+  await capture.close();
+  expect(await listStoredNotes()).toEqual([]);
+});
+
+test('turning To-do off restores the typed words', async () => {
+  capture.toggleTodo();
+  capture.setText('Pay rent tomorrow #home');
+  await capture.save();
+  capture.toggleTodo();
+  await capture.close();
+  expect(await listStoredNotes()).toMatchObject([
+    {
+      type: 'quick',
+      plainText: 'Pay rent tomorrow #home',
+      dueAt: null,
+      tags: '[]',
+    },
+  ]);
+});
+
+test('choosing a locked folder after a save moves the memo there', async () => {
+  const folderId = await createTestFolder(store.db, {passcodeHash: 'hash'});
+  capture.setText('Pay rent');
+  await capture.save();
+  capture.setFolder(folderId);
+  await capture.close();
+  expect(await listStoredNotes()).toMatchObject([{folderId}]);
+});
+
+test('text from a link is not stored when the app goes to the background', async () => {
+  capture.open({text: 'From a link'});
+  store.app.setForeground(false);
+  await new Promise(setImmediate);
+  expect(await listStoredNotes()).toEqual([]);
+});
+
+test('20 MB of text is refused and the typed text stays', () => {
+  capture.setText('Pay rent');
+  capture.setText('x'.repeat(20e6));
+  expect(capture.text).toBe('Pay rent');
+  expect(store.toasts.current.message).toContain('1 MB');
+});
+
+test('a failed save keeps the text and is retried', async () => {
+  capture.setText('Pay rent');
+  failNextWrite(store.db);
+  expect(await capture.save()).toBe(false);
+  await when(() => capture.save_error === null);
+  expect(await listStoredNotes()).toMatchObject([{plainText: 'Pay rent'}]);
+});
