@@ -46,7 +46,9 @@ export const QuickMemo = observer(function QuickMemo() {
   async function continueInEditor() {
     if (await capture.save()) {
       const {stored_note: storedNote, note_fields: draft} = capture;
-      closeSheet(storedNote ? {noteId: storedNote.id} : {draft});
+      closeSheet(
+        storedNote ? {noteId: storedNote.id, shouldFocus: true} : {draft},
+      );
     }
   }
 

@@ -7,9 +7,15 @@ export function splitLines(text) {
   return text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/);
 }
 
+/** Converts line breaks to "\n" and removes the other control characters. */
+export function normalizeText(text) {
+  return splitLines(text)
+    .map(line => line.replace(CONTROL_CHARACTER_PATTERN, ''))
+    .join('\n');
+}
+
 function buildParagraph(line) {
-  const escapedLine = escapeText(line.replace(CONTROL_CHARACTER_PATTERN, ''));
-  return `<p>${escapedLine}</p>`;
+  return `<p>${escapeText(normalizeText(line))}</p>`;
 }
 
 export function convertTextToHtml(text) {
