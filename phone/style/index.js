@@ -1,3 +1,11 @@
+import {readBundledAsset} from '../platform/bundled_assets';
+import {Gradient} from './gradient';
+
 export function createStyleServices() {
-  return {};
+  return {
+    fonts: {
+      readFontFile: fileName => readBundledAsset(`fonts/${fileName}`, 'base64'),
+    },
+    Gradient,
+  };
 }

@@ -1,9 +1,21 @@
-import {StyleSheet, View} from 'react-native';
+import {memo} from 'react';
+import {BackdropFill} from './backdrop_fill';
+import {TiledPattern} from './tiled_pattern';
+import {usePatternTile} from './use_pattern_tile';
 
-export function Backdrop({background}) {
+/**
+ * Fills its parent with `background`. Rules are drawn only with a `lineHeight`,
+ * for text whose first line starts at `lineOffset`.
+ */
+export const Backdrop = memo(function Backdrop({
+  background,
+  lineHeight,
+  lineOffset,
+}) {
+  const tile = usePatternTile(background, lineHeight);
   return (
-    <View
-      style={[StyleSheet.absoluteFill, {backgroundColor: background.baseColor}]}
-    />
+    <BackdropFill background={background}>
+      {tile && <TiledPattern tile={tile} offset={lineOffset} />}
+    </BackdropFill>
   );
-}
+});

@@ -1,16 +1,34 @@
-import Folder from 'lucide-react-native/icons/folder';
-import {View} from 'react-native';
-import {Icon} from '../controls/icon';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {resolveColor} from '../../theme/colors';
+import {getPalette} from '../../theme/palette';
+import {ItemIcon} from './item_icon';
 
-export function IconBadge({color, size}) {
+const CORNER_RATIO = 0.28;
+const ICON_RATIO = 0.55;
+
+export const IconBadge = memo(function IconBadge({icon, color, size}) {
+  const {base, onBase} = getPalette(resolveColor(color), false);
   return (
     <View
-      style={{
-        padding: size / 4,
-        borderRadius: size / 4,
-        backgroundColor: color,
-      }}>
-      <Icon icon={Folder} size={size / 2} color="white" />
+      style={[
+        styles.badge,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * CORNER_RATIO,
+          backgroundColor: base,
+        },
+      ]}>
+      <ItemIcon
+        icon={icon}
+        size={Math.round(size * ICON_RATIO)}
+        color={onBase}
+      />
     </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  badge: {alignItems: 'center', justifyContent: 'center'},
+});

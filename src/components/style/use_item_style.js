@@ -1,38 +1,29 @@
+import {useMemo} from 'react';
+import {cascadeStyle, resolveStyle} from '../../theme/item_style';
 import {useStores} from '../hooks/use_stores';
 import {useTheme} from '../hooks/use_theme';
 
-function resolveStyle(theme, {color, icon, font, fontSize, themeId}) {
-  return {
-    color,
-    icon,
-    font: font ?? 'inter',
-    fontSize: fontSize ?? 17,
-    themeId: themeId ?? 'plain',
-    palette: {
-      base: color,
-      onBase: '#FFFFFF',
-      tint: theme.sunken,
-      shade: theme.ink,
-    },
-    background: {
-      baseColor: theme.surface,
-      ink: theme.ink,
-      mutedInk: theme.muted,
-      dangerInk: theme.danger,
-      isDark: theme.isDark,
-    },
-  };
+/**
+ * Returns the style of the first of `sources`, which follows the later ones and
+ * then the default style. The calling component must be an observer.
+ */
+export function useItemStyle(...sources) {
+  const {defaultStyle} = useStores().settings;
+  const {isDark} = useTheme();
+  const {color, icon, font, fontSize, themeId} = cascadeStyle([
+    ...sources,
+    defaultStyle,
+  ]);
+  return useMemo(
+    () => resolveStyle({color, icon, font, fontSize, themeId}, isDark),
+    [color, icon, font, fontSize, themeId, isDark],
+  );
 }
 
 export function useFolderStyle(folder) {
-  return resolveStyle(useTheme(), folder);
+  return useItemStyle(folder);
 }
 
 export function useNoteStyle(note) {
-  const folder = useStores().folders.getFolder(note.folderId);
-  return resolveStyle(useTheme(), {
-    ...note,
-    color: note.color ?? folder?.color,
-    icon: note.icon ?? folder?.icon,
-  });
+  return useItemStyle(note, useStores().folders.getFolder(note?.folderId));
 }

@@ -1,0 +1,7 @@
+import LinearGradient from 'react-native-linear-gradient';
+
+export function Gradient({colors, angle, style}) {
+  return (
+    <LinearGradient useAngle angle={angle} colors={colors} style={style} />
+  );
+}

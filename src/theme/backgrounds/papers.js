@@ -1,0 +1,120 @@
+import {FIBERS, ISOMETRIC_GRID} from '../patterns/geometric';
+import {
+  buildCrossTile,
+  buildDashedTile,
+  buildDottedTile,
+  buildFineSquaredTile,
+  buildRuledTile,
+  buildSquaredTile,
+} from '../patterns/rulings';
+
+export const PAPERS = [
+  {
+    id: 'plain',
+    name: 'Plain',
+    light: {fill: ['#FFFFFF'], ink: '#1F2622'},
+    dark: {fill: ['#1E2529'], ink: '#ECEFEC'},
+  },
+  {
+    id: 'journal',
+    name: 'Journal',
+    buildTile: buildRuledTile,
+    light: {fill: ['#FBF3DF'], marks: ['#DFCC9F'], ink: '#33290F'},
+    dark: {fill: ['#29241A'], marks: ['#4C4330'], ink: '#F3EAD3'},
+  },
+  {
+    id: 'dotted',
+    name: 'Dotted',
+    buildTile: buildDottedTile,
+    light: {fill: ['#ECF5EE'], marks: ['#B0D4BB'], ink: '#1B2B21'},
+    dark: {fill: ['#1A2620'], marks: ['#3C5647'], ink: '#E3F1E7'},
+  },
+  {
+    id: 'graph',
+    name: 'Graph',
+    buildTile: buildSquaredTile,
+    light: {fill: ['#FDFEFF'], marks: ['#C5DCF3'], ink: '#1B2735'},
+    dark: {fill: ['#171F29'], marks: ['#2B3D52'], ink: '#E4EDF8'},
+  },
+  {
+    id: 'sticky',
+    name: 'Sticky',
+    light: {fill: ['#FFE98A'], ink: '#3A3108'},
+    dark: {fill: ['#4A3E0C'], ink: '#FFF0AE'},
+  },
+  // Its forms are derived from the colour of the note or folder.
+  {id: 'tinted', name: 'Tinted', isTinted: true},
+  {
+    id: 'notebook',
+    name: 'Notebook',
+    buildTile: buildRuledTile,
+    light: {fill: ['#F4F8FF'], marks: ['#B3CFF7'], ink: '#16264A'},
+    dark: {fill: ['#182033'], marks: ['#34486F'], ink: '#E3EBFF'},
+  },
+  {
+    id: 'legal-pad',
+    name: 'Legal pad',
+    buildTile: buildRuledTile,
+    light: {fill: ['#FFF9C2'], marks: ['#9FD8CF'], ink: '#2E2B0C'},
+    dark: {fill: ['#2C2B12'], marks: ['#2F554E'], ink: '#F7F3C6'},
+  },
+  {
+    id: 'letter',
+    name: 'Letter',
+    buildTile: buildDashedTile,
+    light: {fill: ['#FFF1F0'], marks: ['#F2BDBD'], ink: '#3D1D20'},
+    dark: {fill: ['#2E1E21'], marks: ['#6B4248'], ink: '#FBE7E7'},
+  },
+  {
+    id: 'engineer',
+    name: 'Engineer',
+    buildTile: buildFineSquaredTile,
+    light: {fill: ['#F1F7E0'], marks: ['#BDD59A', '#E0ECC6'], ink: '#222C10'},
+    dark: {fill: ['#1E2516'], marks: ['#3E4F2A', '#29331D'], ink: '#EAF3D8'},
+  },
+  {
+    id: 'crosses',
+    name: 'Crosses',
+    buildTile: buildCrossTile,
+    light: {fill: ['#F5F1FD'], marks: ['#D1C3F2'], ink: '#271E3F'},
+    dark: {fill: ['#211D2F'], marks: ['#4D4370'], ink: '#ECE7FA'},
+  },
+  {
+    id: 'isometric',
+    name: 'Isometric',
+    tile: ISOMETRIC_GRID,
+    light: {fill: ['#F2F4F5'], marks: ['#D5DBDF'], ink: '#20272C'},
+    dark: {fill: ['#1C2023'], marks: ['#31383D'], ink: '#E8ECEF'},
+  },
+  {
+    id: 'kraft',
+    name: 'Kraft',
+    tile: FIBERS,
+    light: {fill: ['#EDD9B6'], marks: ['#E0C79C', '#F9ECD4'], ink: '#38270E'},
+    dark: {fill: ['#382B1B'], marks: ['#54422A', '#271D11'], ink: '#F5E6CB'},
+  },
+  {
+    id: 'sticky-pink',
+    name: 'Pink sticky',
+    light: {fill: ['#FFC9D9'], ink: '#421423'},
+    dark: {fill: ['#522435'], ink: '#FFDFE8'},
+  },
+  {
+    id: 'sticky-green',
+    name: 'Green sticky',
+    light: {fill: ['#C6EBC5'], ink: '#143317'},
+    dark: {fill: ['#21432A'], ink: '#D9F5D8'},
+  },
+  {
+    id: 'sticky-blue',
+    name: 'Blue sticky',
+    light: {fill: ['#C2E0FB'], ink: '#102C47'},
+    dark: {fill: ['#1D3C58'], ink: '#DAECFD'},
+  },
+  {
+    id: 'sticky-lilac',
+    name: 'Lilac sticky',
+    light: {fill: ['#DFD3F8'], ink: '#2B1D4A'},
+    dark: {fill: ['#3B305C'], ink: '#EBE3FC'},
+  },
+];
