@@ -1,4 +1,5 @@
 const ESM_PACKAGES = [
+  'culori',
   'dom-serializer',
   'domelementtype',
   'domhandler',
