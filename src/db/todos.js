@@ -5,9 +5,11 @@ import {buildNoteInserts} from './note_inserts';
 import {getNote} from './note_records';
 import {buildNoteUpdate} from './note_updates';
 
+/** Bypasses the gate, because the next note can have moved to a locked folder. */
 async function getNextNoteState(db, {nextNoteId}) {
   const row = await db.queryFirst(
-    'SELECT updatedAt = createdAt AS isUnmodified FROM notes WHERE id = ?',
+    `SELECT updatedAt = createdAt AS isUnmodified FROM notes
+     WHERE id = ? AND deleted = 0`,
     [nextNoteId],
   );
   return {exists: row !== null, isUnmodified: Boolean(row?.isUnmodified)};

@@ -9,6 +9,8 @@ import {parseDatePart, toWallDate} from './wall_clock';
 // Wall-clock values compare as strings, which needs four-digit years.
 export const MIN_YEAR = 1000;
 export const MAX_YEAR = 9999;
+export const FIRST_MONTH = `${MIN_YEAR}-01`;
+export const LAST_MONTH = `${MAX_YEAR}-12`;
 export const MONTH_NUMBERS = range(1, 13);
 
 const WEEK_LENGTH = 7;

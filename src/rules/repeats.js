@@ -44,12 +44,15 @@ function getNextDueDate({dueAt, repeat, repeatDay}) {
 
 /** Returns the schedule fields of the occurrence that follows `note`. */
 export function getNextOccurrence(note) {
-  const dayCount = countDaysBetween(note.dueAt, getNextDueDate(note));
+  const dueDate = getNextDueDate(note);
+  const dayCount = countDaysBetween(note.dueAt, dueDate);
   return {
     dueAt: addWallDays(note.dueAt, dayCount),
     alarmAt: note.alarmAt && addWallDays(note.alarmAt, dayCount),
     repeat: note.repeat,
-    repeatDay: note.repeatDay,
+    repeatDay: PERIODS[note.repeat].days
+      ? getRepeatDay(dueDate)
+      : note.repeatDay,
   };
 }
 

@@ -1,3 +1,36 @@
+function createNotifier() {
+  const notifications = new Map();
+  const listeners = new Set();
+  const notifier = {
+    status: 'granted',
+    promptAnswer: 'granted',
+    promptCount: 0,
+
+    schedule: async (id, at, title) => notifications.set(id, {id, at, title}),
+    cancel: async id => notifications.delete(id),
+    permission: async () => notifier.status,
+    async requestPermission() {
+      notifier.promptCount += 1;
+      notifier.status = notifier.promptAnswer;
+      return notifier.status;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** Lists both pending and delivered notifications, soonest first. */
+    listAll: () => [...notifications.values()].sort((a, b) => a.at - b.at),
+    listPending: () => notifier.listAll().filter(({at}) => at > Date.now()),
+    emitTap: id => listeners.forEach(listener => listener(id)),
+  };
+  return notifier;
+}
+
 export function createCalendarServices() {
-  return {};
+  return {
+    notifier: createNotifier(),
+    locale: {getFirstWeekday: () => 1},
+    orientation: {async setLocked() {}},
+  };
 }

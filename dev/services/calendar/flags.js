@@ -1,0 +1,7 @@
+export const FLAGS = [
+  {
+    name: 'notifications',
+    label: 'Notification permission',
+    options: ['granted', 'denied', 'undetermined'],
+  },
+];
