@@ -1,3 +1,35 @@
-export function FolderGate({children}) {
-  return children;
-}
+import {useIsFocused} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {useEffect} from 'react';
+import {BackButton} from '../header/back_button';
+import {useStores} from '../hooks/use_stores';
+import {UnlockPad} from './unlock_pad';
+import {useBiometricPrompt} from './use_biometric_prompt';
+
+/** Mounts its children only while both the app and the folder are unlocked. */
+export const FolderGate = observer(function FolderGate({folderId, children}) {
+  const {locks} = useStores();
+  const hasFocus = useIsFocused() && !locks.is_app_locked;
+  useBiometricPrompt(folderId, hasFocus);
+
+  useEffect(() => {
+    if (hasFocus) {
+      locks.focusFolder(folderId);
+      return () => locks.blurFolder(folderId);
+    }
+  }, [folderId, hasFocus, locks]);
+
+  if (locks.is_app_locked) {
+    return null;
+  }
+  return locks.isLocked(folderId) ? (
+    <UnlockPad
+      key={folderId}
+      scope={folderId}
+      leading={<BackButton />}
+      hasFocus={hasFocus}
+    />
+  ) : (
+    children
+  );
+});

@@ -1,0 +1,9 @@
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+
+export const BIOMETRIC_ICONS = {
+  faceId: ScanFace,
+  face: ScanFace,
+  touchId: FingerprintPattern,
+  fingerprint: FingerprintPattern,
+};

@@ -1,0 +1,60 @@
+import Delete from 'lucide-react-native/icons/delete';
+import {View} from 'react-native';
+import {IconButton} from '../controls/icon_button';
+import {Text} from '../controls/text';
+import {Touchable} from '../controls/touchable';
+import {createThemedStyles} from '../hooks/use_theme';
+
+const DIGIT_ROWS = ['123', '456', '789'];
+const MAX_FONT_SCALE = 1.4;
+
+/** `extraKey` is an optional `{label, icon, onPress}` to the left of zero. */
+export function Keypad({keySize, extraKey, disabled, onDigit, onDelete}) {
+  const styles = useStyles();
+  const size = {width: keySize, height: keySize, borderRadius: keySize / 2};
+  const rowStyle = [styles.row, {gap: keySize / 3}];
+  const iconKeyProps = {size: 26, style: size, disabled};
+
+  const renderDigit = digit => (
+    <Touchable
+      key={digit}
+      label={digit}
+      disabled={disabled}
+      style={[styles.key, size]}
+      onPress={() => onDigit(digit)}>
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.digit}>
+        {digit}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <View style={{gap: keySize / 5}}>
+      {DIGIT_ROWS.map(digits => (
+        <View key={digits} style={rowStyle}>
+          {[...digits].map(renderDigit)}
+        </View>
+      ))}
+      <View style={rowStyle}>
+        {extraKey && <IconButton {...extraKey} {...iconKeyProps} />}
+        {renderDigit('0')}
+        <IconButton
+          label="Delete digit"
+          icon={Delete}
+          onPress={onDelete}
+          {...iconKeyProps}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  row: {flexDirection: 'row', justifyContent: 'flex-end'},
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.isDark ? theme.overlay : theme.surface,
+  },
+  digit: {fontSize: 28, lineHeight: 34, userSelect: 'none'},
+}));
