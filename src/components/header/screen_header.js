@@ -4,10 +4,10 @@ import {BackButton} from './back_button';
 import {HeaderBar} from './header_bar';
 
 /** The header of a pushed screen; children are its trailing buttons. */
-export function ScreenHeader({title, children}) {
+export function ScreenHeader({title, onBack, children}) {
   return (
     <HeaderBar>
-      <BackButton />
+      <BackButton {...(onBack && {onPress: onBack})} />
       <Text
         variant="title"
         role="heading"

@@ -15,14 +15,13 @@ export const SheetLayer = observer(function SheetLayer({index}) {
 
   const context = useMemo(() => {
     const actionSheetRef = {current: null};
-    let sheetResult;
-    const remove = () => sheets.remove(sheet, sheetResult);
+    const remove = () => sheets.remove(sheet);
+    // A dismissal slides out; a choice takes effect without waiting for that.
     function close(result) {
-      sheetResult = result;
-      if (actionSheetRef.current) {
+      if (result === undefined && actionSheetRef.current) {
         actionSheetRef.current.hide();
       } else {
-        remove();
+        sheets.remove(sheet, result);
       }
     }
     return {index, actionSheetRef, close, remove};

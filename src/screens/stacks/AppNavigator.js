@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useMemo} from 'react';
+import {useOrientationLock} from '../../components/calendar/use_orientation_lock';
 import {CaptureLinkHandler} from '../../components/capture/capture_link_handler';
 import {useStores} from '../../components/hooks/use_stores';
 import {useTheme} from '../../components/hooks/use_theme';
@@ -29,6 +30,7 @@ function createNavigationTheme(theme) {
 export const AppNavigator = observer(function AppNavigator() {
   const {is_ready} = useStores();
   const theme = useTheme();
+  useOrientationLock();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
