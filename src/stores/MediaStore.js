@@ -1,3 +1,74 @@
-import {BaseModel} from './models/BaseModel';
+import {observable} from 'mobx';
+import {types} from 'mobx-state-tree';
+import {MediaPermissions} from './media/MediaPermissions';
+import {PhotoImport} from './media/PhotoImport';
+import {PinSearch} from './media/PinSearch';
+import {writePictureFiles} from './media/picture_files';
 
-export const MediaStore = BaseModel.named('MediaStore');
+const SKETCH_MODEL_LOADERS = {
+  drawing: async () => (await import('./media/DrawingSketch')).DrawingSketch,
+  map: async () => (await import('./media/MapSketch')).MapSketch,
+};
+
+/** Pictures coming into notes, and notes going out to mail, SMS and print. */
+export const MediaStore = PhotoImport.named('MediaStore')
+  .props({
+    permissions: types.optional(MediaPermissions, {}),
+    pin_search: types.optional(PinSearch, {}),
+  })
+  .volatile(() => ({
+    // `{sketch}` or `{attachments}` by note id: work that a lock interrupted.
+    // It is shown again only inside its note, once that is unlocked.
+    suspended_work: observable.map({}, {deep: false}),
+  }))
+  .actions(self => {
+    /** Shows a failure. Resolves to true on success. */
+    function runShareCommand(commandName, noteId) {
+      return self.root.toasts.reportFailure(
+        import('./media/note_sharing').then(commands =>
+          commands[commandName](self.root, noteId),
+        ),
+      );
+    }
+
+    return {
+      sendNoteByMail: noteId => runShareCommand('sendNoteByMail', noteId),
+      sendNoteBySms: noteId => runShareCommand('sendNoteBySms', noteId),
+      printNote: noteId => runShareCommand('printNote', noteId),
+
+      /** Resolves to an empty drawing or map, or to that of `attachment`. */
+      async createSketch(kind, attachment) {
+        const Model = await SKETCH_MODEL_LOADERS[kind]();
+        const sketch = Model.create(
+          {source_attachment_id: attachment?.id},
+          self.services,
+        );
+        if (attachment) {
+          sketch.loadAttachment(attachment);
+        }
+        return sketch;
+      },
+
+      /** Resolves to a new attachment with a snapshot of the mounted `svg`. */
+      async saveSketch(sketch, svg) {
+        const {attachment_fields, snapshot_inset} = sketch;
+        const base64 = await self.services.images.captureSvg(svg);
+        const picture = await writePictureFiles(self.root.library, {
+          url: `data:image/png;base64,${base64}`,
+          format: 'png',
+          inset: snapshot_inset,
+        });
+        return {...picture, ...attachment_fields, kind: sketch.kind};
+      },
+
+      suspendWork(noteId, work) {
+        self.suspended_work.set(noteId, work);
+      },
+
+      takeSuspendedWork(noteId) {
+        const work = self.suspended_work.get(noteId);
+        self.suspended_work.delete(noteId);
+        return work;
+      },
+    };
+  });

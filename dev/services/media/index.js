@@ -1,3 +1,25 @@
+import {requestPosition} from '../../../src/utils/request_position';
+import {getFlag} from '../../flags';
+import {images} from './images';
+import {photos} from './photos';
+
+const isGranted = async name =>
+  getFlag(`${name}Permission`, 'granted') === 'granted';
+
 export function createMediaServices() {
-  return {};
+  return {
+    permissions: {isGranted, request: isGranted},
+    photos,
+    images,
+    location: {getPosition: () => requestPosition(navigator.geolocation)},
+    mapTiles: {
+      readPack: async name => (await import('./map_tiles')).readPack(name),
+    },
+    sharing: {
+      composeMail: async mail => (await import('./mail')).downloadMail(mail),
+      composeSms: async sms => (await import('./sms')).showSms(sms),
+      print: async job => (await import('./print')).printHtml(job),
+    },
+    network: {isOnline: async () => navigator.onLine},
+  };
 }

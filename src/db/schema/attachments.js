@@ -35,8 +35,8 @@ export const ATTACHMENT_SCHEMA = [
   'CREATE INDEX attachments_by_file ON attachments (fileUri)',
   'CREATE INDEX attachments_by_thumbnail ON attachments (thumbnailUri)',
   'CREATE INDEX detached_attachments ON attachments (id) WHERE isInBody = 0',
-  `CREATE INDEX attachments_by_pin ON attachments (pinLabel)
-   WHERE pinLabel IS NOT NULL`,
+  `CREATE INDEX pinned_attachments ON attachments (noteId)
+   WHERE pinLat IS NOT NULL`,
 
   // Files that may have no reference, so that clean-up never lists a directory.
   'CREATE TABLE orphan_candidates (fileUri TEXT PRIMARY KEY) WITHOUT ROWID',

@@ -1,0 +1,53 @@
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Printer from 'lucide-react-native/icons/printer';
+import Send from 'lucide-react-native/icons/send';
+import {ListRow} from '../cells/list_row';
+import {useStores} from '../hooks/use_stores';
+import {Sheet} from '../sheets/sheet';
+import {useCloseSheet} from '../sheets/sheet_context';
+import {TransferSheet} from '../transfer/transfer_sheet';
+import {useBusyTask} from './use_busy_task';
+import {waitForSheetDismissal} from './wait_for_sheet_dismissal';
+
+/** Shares the stored note, so the caller saves pending changes first. */
+export function ShareSheet({noteId}) {
+  const {media, sheets} = useStores();
+  const closeSheet = useCloseSheet();
+
+  async function shareWithSystem(shareNote) {
+    closeSheet();
+    await waitForSheetDismissal(sheets);
+    await shareNote(noteId);
+  }
+
+  async function transferNote() {
+    if (await sheets.open(TransferSheet, {noteId})) {
+      closeSheet();
+    }
+  }
+
+  const [isBusy, chooseTarget] = useBusyTask(({shareNote}) =>
+    shareNote ? shareWithSystem(shareNote) : transferNote(),
+  );
+  const targets = [
+    {label: 'E-mail', icon: Mail, shareNote: media.sendNoteByMail},
+    {label: 'SMS', icon: MessageSquare, shareNote: media.sendNoteBySms},
+    {label: 'Transfer to user', icon: Send},
+    {label: 'Print', icon: Printer, shareNote: media.printNote},
+  ];
+
+  return (
+    <Sheet title="Share">
+      {targets.map(target => (
+        <ListRow
+          key={target.label}
+          label={target.label}
+          icon={target.icon}
+          disabled={isBusy}
+          onPress={() => chooseTarget(target)}
+        />
+      ))}
+    </Sheet>
+  );
+}
