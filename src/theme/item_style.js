@@ -7,17 +7,24 @@ import {getPalette} from './palette';
 
 /** The style fields of a note that follows its folder in everything. */
 export const INHERITED_STYLE = {
-  color: null,
-  icon: null,
+  themeId: null,
   font: null,
   fontSize: null,
-  themeId: null,
+  color: null,
+  icon: null,
 };
 
 export const STYLE_FIELDS = Object.keys(INHERITED_STYLE);
 
 export function hasOwnStyle(item) {
   return STYLE_FIELDS.some(field => Boolean(item[field]));
+}
+
+/** Returns the style fields in which `items` differ from one another. */
+export function listMixedFields(items) {
+  return STYLE_FIELDS.filter(field =>
+    items.some(item => item[field] !== items[0][field]),
+  );
 }
 
 /** Takes each style field from the first of `sources` that sets it. */

@@ -1,35 +1,63 @@
-import * as v from 'valibot';
-import {Button} from '../controls/button';
-import {FormField} from '../controls/form_field';
+import pick from 'lodash/pick';
+import {observer} from 'mobx-react';
+import {FOLDER_FORM_SCHEMA} from '../../rules/folder_form';
+import {suggestColor} from '../../theme/colors';
+import {DEFAULT_ICON} from '../../theme/icons/icon_ids';
 import {useForm} from '../hooks/use_form';
 import {useStores} from '../hooks/use_stores';
-import {Sheet} from '../sheets/sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
+import {StylePicker} from '../style/picker/style_picker';
+import {StyleFormSheet} from '../style/style_form_sheet';
+import {useFolderStyle} from '../style/use_item_style';
+import {FolderFormFields} from './folder_form_fields';
 
-const schema = v.object({
-  name: v.pipe(v.string(), v.trim(), v.nonEmpty('Give the folder a name.')),
-});
+const FOLDER_STYLE_FIELDS = ['color', 'icon', 'font', 'themeId'];
 
-export function FolderFormSheet({folder}) {
-  const {folders} = useStores();
+function buildNewFolder(existingFolders) {
+  return {
+    name: '',
+    color: suggestColor(existingFolders.map(({color}) => color)),
+    icon: DEFAULT_ICON,
+    font: null,
+    themeId: null,
+    passcodeHash: null,
+  };
+}
+
+/** Edits `folder`, or creates a folder if there is none. */
+export const FolderFormSheet = observer(function FolderFormSheet({folder}) {
+  const {folders, toasts} = useStores();
   const closeSheet = useCloseSheet();
   const form = useForm({
-    schema,
-    initialValues: {name: folder?.name ?? ''},
+    schema: FOLDER_FORM_SCHEMA,
+    initialValues: folder
+      ? pick(folder, ['name', ...FOLDER_STYLE_FIELDS])
+      : buildNewFolder(folders.active),
     async onSubmit(values) {
-      await (folder
-        ? folder.update(values)
-        : folders.createFolder({...values, color: '#2F6BD0', icon: 'folder'}));
-      closeSheet();
+      const isSaved = folder
+        ? await folder.update(values)
+        : await toasts.reportFailure(folders.createFolder(values));
+      if (isSaved) {
+        closeSheet();
+      }
     },
   });
+  const folderStyle = useFolderStyle(form.values);
+
   return (
-    <Sheet
+    <StyleFormSheet
       title={folder ? 'Edit folder' : 'New folder'}
-      trailing={
-        <Button label="Save" variant="text" onPress={form.submitForm} />
-      }>
-      <FormField form={form} name="name" label="Name" />
-    </Sheet>
+      isDirty={form.dirty}
+      isSaving={form.isSubmitting}
+      onSave={form.submitForm}>
+      <StylePicker
+        fields={FOLDER_STYLE_FIELDS}
+        itemStyle={folderStyle}
+        preview={<FolderFormFields form={form} folder={folder} />}
+        onChange={changes =>
+          form.setValues(values => ({...values, ...changes}))
+        }
+      />
+    </StyleFormSheet>
   );
-}
+});

@@ -1,1 +1,5 @@
-export const STYLE_SCREENS = {};
+import {AppearanceScreen} from './AppearanceScreen';
+
+export const STYLE_SCREENS = {
+  Appearance: {getComponent: () => AppearanceScreen},
+};

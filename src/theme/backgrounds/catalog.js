@@ -19,3 +19,16 @@ export const BACKGROUND_GROUPS = [
 export const BACKGROUNDS = BACKGROUND_GROUPS.flatMap(
   group => group.backgrounds,
 );
+
+/** A few from each group, which the picker shows first. */
+export const FEATURED_BACKGROUND_IDS = [
+  'plain',
+  'journal',
+  'dotted',
+  'graph',
+  'sticky',
+  'picnic',
+  'dawn',
+  'blueprint',
+  'chalk',
+];

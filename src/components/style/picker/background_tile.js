@@ -1,0 +1,55 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {View} from 'react-native';
+import {getBackground} from '../../../theme/background';
+import {getFontStyle} from '../../../theme/fonts';
+import {RADIUS} from '../../../theme/tokens';
+import {Icon} from '../../controls/icon';
+import {Text} from '../../controls/text';
+import {useTheme} from '../../hooks/use_theme';
+import {Backdrop} from '../backdrop';
+import {Choice} from './choice';
+import {SelectionRing} from './selection_ring';
+import {useTileStyles} from './tile_styles';
+
+const SAMPLE_LINE_HEIGHT = 16;
+const SAMPLE_LINE_OFFSET = 8;
+
+export function BackgroundTile({
+  themeId,
+  itemStyle: {color, font},
+  isAvailable,
+  isChecked,
+  onPress,
+}) {
+  const styles = useTileStyles();
+  const background = getBackground(themeId, useTheme().isDark, color);
+  const {ink, name} = background;
+  return (
+    <Choice
+      label={isAvailable ? name : `${name}, Full only`}
+      isChecked={isChecked}
+      onPress={onPress}>
+      <View>
+        {isChecked && <SelectionRing radius={RADIUS.control} />}
+        <View style={styles.frame}>
+          <Backdrop
+            background={background}
+            lineHeight={SAMPLE_LINE_HEIGHT}
+            lineOffset={SAMPLE_LINE_OFFSET}
+          />
+          <Text style={[getFontStyle(font, {fontSize: 16}), {color: ink}]}>
+            Aa
+          </Text>
+          {!isAvailable && (
+            <View style={styles.cornerIcon}>
+              <Icon icon={Lock} size={13} color={ink} />
+            </View>
+          )}
+        </View>
+      </View>
+      <Text variant="caption" numberOfLines={1} style={styles.caption}>
+        {name}
+      </Text>
+    </Choice>
+  );
+}
