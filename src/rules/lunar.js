@@ -38,7 +38,8 @@ export const getLunarMonths = memoize(year => {
 
 export function findLunarMonth({year, month, isLeapMonth}) {
   return getLunarMonths(year).find(
-    entry => entry.month === month && entry.isLeapMonth === isLeapMonth,
+    entry =>
+      entry.month === month && entry.isLeapMonth === Boolean(isLeapMonth),
   );
 }
 
