@@ -11,7 +11,7 @@ const ROOT_DIRECTORY = `${Platform.select({
 export const getAbsolutePath = path => `${ROOT_DIRECTORY}/${path}`;
 
 /** Creates the parent directory of `path`, and returns the absolute path. */
-async function createParent(path) {
+export async function createParent(path) {
   const absolutePath = getAbsolutePath(path);
   await fs.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
   return absolutePath;
