@@ -22,10 +22,11 @@ const SIZED_FOLDERS = [
   {
     fields: {
       name: 'Diary',
-      color: '#8257C9',
+      color: '#8747B8',
       icon: 'book-open',
       view: 'diary',
       font: 'lora',
+      themeId: 'journal',
     },
     types: ['diary'],
     share: 0.1,
@@ -34,20 +35,27 @@ const SIZED_FOLDERS = [
   {
     fields: {
       name: 'Travel',
-      color: '#1D8F96',
+      color: '#177F7C',
       icon: 'plane',
       view: 'thumbnail',
+      themeId: 'waves',
     },
     types: ['memo', 'checklist', 'quick'],
     share: 0.1,
   },
   {
-    fields: {name: 'Shopping', color: '#E07B26', icon: 'shopping-cart'},
+    fields: {name: 'Shopping', color: '#E8892B', icon: 'shopping-cart'},
     types: ['shopping'],
     share: 0.03,
   },
   {
-    fields: {name: 'Birthdays', color: '#D6508B', icon: 'cake'},
+    fields: {
+      name: 'Birthdays',
+      color: '#C73A6C',
+      icon: 'cake',
+      font: 'caveat',
+      themeId: 'confetti',
+    },
     types: ['anniversary'],
     share: 0.03,
     maxCount: 200,
@@ -56,7 +64,7 @@ const SIZED_FOLDERS = [
 
 // Holds the remaining notes, so it grows with the library.
 const REMAINDER_FOLDER = {
-  fields: {name: 'Notes', color: '#3B8F5A', icon: 'lightbulb'},
+  fields: {name: 'Notes', color: '#33824D', icon: 'lightbulb'},
   types: ['memo', 'memo', 'memo', 'memo', 'checklist', 'todo'],
 };
 

@@ -1,4 +1,5 @@
 import {faker} from '@faker-js/faker/locale/en';
+import {MOOD_LABELS, WEATHER_LABELS} from '../../src/rules/diary';
 import {
   addWallDays,
   joinWallClock,
@@ -12,9 +13,9 @@ import {generateText} from './sample_text';
 const HISTORY_DAYS = 1095;
 const COMMON_TAGS = ['home', 'work', 'family', 'money', 'health', 'ideas'];
 const NOTE_STYLES = [
-  {color: '#D6453D', icon: 'star'},
-  {font: 'lora', themeId: 'ruled'},
-  {font: 'caveat', fontSize: 22, themeId: 'dots'},
+  {color: '#C93B35', icon: 'star'},
+  {font: 'lora', themeId: 'journal'},
+  {font: 'caveat', fontSize: 22, themeId: 'dotted'},
 ];
 
 const {arrayElement, arrayElements, maybe} = faker.helpers;
@@ -70,8 +71,8 @@ const FIELD_GENERATORS = {
     bodyHtml: generateProseHtml(),
     diary: {
       date: toWallDate(createdAt),
-      mood: null,
-      weather: null,
+      mood: faker.helpers.objectKey(MOOD_LABELS),
+      weather: faker.helpers.objectKey(WEATHER_LABELS),
     },
   }),
   anniversary: () => ({
