@@ -1,5 +1,6 @@
 import {Linking} from 'react-native';
 import {InAppBrowser} from 'react-native-inappbrowser-reborn';
+import {waitForModalDismissal} from './modal_dismissal';
 
 const WEB_URL_PATTERN = /^https?:/i;
 
@@ -8,6 +9,7 @@ export const links = {
   async openUrl(url) {
     // An Android device may have no browser that supports Custom Tabs.
     if (WEB_URL_PATTERN.test(url) && (await InAppBrowser.isAvailable())) {
+      await waitForModalDismissal();
       await InAppBrowser.open(url);
     } else {
       await Linking.openURL(url);
