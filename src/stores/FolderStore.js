@@ -14,6 +14,8 @@ import {LiveQuery} from './models/LiveQuery';
 /** All folders. They hold no note content, so a lock does not clear them. */
 export const FolderStore = LiveQuery.named('FolderStore')
   .props({all: types.array(Folder)})
+  // The `{folderId, name}` typed in the folder form, which a lock closes.
+  .volatile(() => ({name_draft: null}))
   .views(self => ({
     get parameters() {
       return self.root.app.now;
@@ -49,6 +51,9 @@ export const FolderStore = LiveQuery.named('FolderStore')
     },
     setResult(rows) {
       self.all = rows;
+    },
+    setNameDraft(draft) {
+      self.name_draft = draft;
     },
     async createFolder(fields) {
       const folderId = await createFolder(self.db, fields);

@@ -14,7 +14,7 @@ import {NoteTouchable} from '../notes/note_touchable';
 import {Backdrop} from '../style/backdrop';
 import {useNoteStyle} from '../style/use_item_style';
 
-const {fontSize, lineHeight} = TYPOGRAPHY.detail;
+const {lineHeight} = TYPOGRAPHY.detail;
 
 /** A note in the Thumbnail view. */
 export const NoteCard = observer(function NoteCard({note, onOpenMenu}) {
@@ -37,7 +37,7 @@ export const NoteCard = observer(function NoteCard({note, onOpenMenu}) {
               note={note}
               noteStyle={noteStyle}
               numberOfLines={hasOnlyTitle ? 6 : 2}
-              style={styles.title}
+              variant="detail"
             />
             <View style={styles.fill}>
               <NotePreview noteStyle={noteStyle} numberOfLines={5}>
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, minHeight: 186},
   cover: {height: 102},
   body: {flexGrow: 1, padding: GAP},
-  title: {fontSize, lineHeight},
 });

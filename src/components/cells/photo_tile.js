@@ -10,7 +10,7 @@ import {NoteTouchable} from '../notes/note_touchable';
 import {Backdrop} from '../style/backdrop';
 import {useNoteStyle} from '../style/use_item_style';
 
-const {fontSize, lineHeight} = TYPOGRAPHY.caption;
+const {lineHeight} = TYPOGRAPHY.caption;
 const PADDING = 8;
 
 /** A note's first picture above its title, or the title alone as a text tile. */
@@ -34,7 +34,7 @@ export const PhotoTile = observer(function PhotoTile({note, onOpenMenu}) {
               note={note}
               noteStyle={noteStyle}
               numberOfLines={note.coverUri ? 1 : 4}
-              style={styles.title}
+              variant="caption"
             />
           </View>
         </Card>
@@ -47,5 +47,4 @@ const styles = StyleSheet.create({
   tile: {aspectRatio: 0.85, borderRadius: RADIUS.control},
   fill: {flex: 1},
   caption: {padding: PADDING},
-  title: {fontSize, lineHeight},
 });

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import {formatTimestamp} from '../../rules/date_labels';
 import {getDisplayTitle} from '../../rules/note_preview';
 import {buildSnippet, markMatches} from '../../rules/search_snippets';
-import {getFontStyle} from '../../theme/fonts';
 import {GAP} from '../../theme/tokens';
 import {MarkedText} from '../controls/marked_text';
 import {Text} from '../controls/text';
@@ -38,10 +37,9 @@ export const SearchHit = observer(function SearchHit({
         <View style={styles.texts}>
           <Text
             numberOfLines={2}
-            style={[
-              getFontStyle(noteStyle.font, {isBold: true}),
-              {color: background.ink},
-            ]}>
+            font={noteStyle.font}
+            isBold
+            style={{color: background.ink}}>
             <MarkedText
               segments={markMatches(title, terms)}
               markStyle={styles.mark}

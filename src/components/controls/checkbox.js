@@ -26,18 +26,22 @@ export function Checkbox({
       style={[iconButtonStyles.target, style]}
       onPress={() => onChange(!isChecked)}>
       <View aria-hidden inert style={[styles.box, boxColors]}>
-        <ExpoCheckbox
-          value={isChecked}
-          color="transparent"
-          style={[styles.tick, !isChecked && styles.hidden]}
-        />
+        {isChecked && (
+          <ExpoCheckbox value color="transparent" style={styles.tick} />
+        )}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {padding: 2, borderWidth: 2, borderRadius: 7, pointerEvents: 'none'},
+  box: {
+    width: 24,
+    height: 24,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: 7,
+    pointerEvents: 'none',
+  },
   tick: {width: 16, height: 16, borderWidth: 0},
-  hidden: {opacity: 0},
 });

@@ -2,7 +2,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
-import {getFontStyle} from '../../theme/fonts';
 import {GAP, MARGIN} from '../../theme/tokens';
 import {MenuButton} from '../controls/menu_button';
 import {Text} from '../controls/text';
@@ -42,7 +41,9 @@ export const FolderHeader = observer(function FolderHeader({folder}) {
         variant="title"
         role="heading"
         numberOfLines={1}
-        style={[styles.name, getFontStyle(font, {isBold: true})]}>
+        font={font}
+        isBold
+        style={styles.name}>
         {folder.name}
       </Text>
       {isWide && <ViewControls folder={folder} />}

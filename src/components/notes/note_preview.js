@@ -1,4 +1,3 @@
-import {getFontStyle} from '../../theme/fonts';
 import {Text} from '../controls/text';
 
 /** An excerpt of a note's text in the note's font and ink. */
@@ -10,7 +9,8 @@ export function NotePreview({noteStyle, numberOfLines, children}) {
     <Text
       variant="detail"
       numberOfLines={numberOfLines}
-      style={[getFontStyle(noteStyle.font), {color: noteStyle.background.ink}]}>
+      font={noteStyle.font}
+      style={{color: noteStyle.background.ink}}>
       {children}
     </Text>
   );

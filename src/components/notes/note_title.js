@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {getDisplayTitle} from '../../rules/note_preview';
 import {PRIORITY_LABELS} from '../../rules/note_types';
-import {getFontStyle} from '../../theme/fonts';
 import {Text} from '../controls/text';
 import {IconBadge} from '../style/icon_badge';
 
@@ -11,7 +10,7 @@ export function NoteTitle({
   noteStyle,
   isBold = true,
   numberOfLines = 1,
-  style,
+  variant,
 }) {
   const {background, color, font, icon} = noteStyle;
   return (
@@ -20,13 +19,14 @@ export function NoteTitle({
         <IconBadge icon={icon} color={color} size={20} />
       )}
       <Text
+        variant={variant}
+        font={font}
+        isBold={isBold}
         numberOfLines={numberOfLines}
         style={[
           styles.title,
-          getFontStyle(font, {isBold}),
           {color: note.done ? background.mutedInk : background.ink},
           note.done && styles.doneTitle,
-          style,
         ]}>
         {getDisplayTitle(note)}
       </Text>
@@ -44,7 +44,7 @@ export function NoteTitle({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
   title: {flex: 1},
   doneTitle: {textDecorationLine: 'line-through'},
 });

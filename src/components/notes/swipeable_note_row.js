@@ -16,26 +16,20 @@ export function SwipeableNoteRow({
   children,
 }) {
   return (
-    <SwipeActions note={note} onOpenMenu={onOpenMenu}>
-      <View style={styles.row}>
-        <Backdrop background={noteStyle.background} />
-        <DoneCheckbox
-          note={note}
-          noteStyle={noteStyle}
-          style={styles.checkbox}
-        />
-        <NoteTouchable
-          note={note}
-          isDraggable={isDraggable}
-          onOpenMenu={onOpenMenu}
-          style={[
-            styles.touchable,
-            isTodo(note) && styles.touchableAfterCheckbox,
-          ]}>
-          <View style={styles.content}>{children}</View>
-          {trailing}
-        </NoteTouchable>
-      </View>
+    <SwipeActions note={note} onOpenMenu={onOpenMenu} style={styles.row}>
+      <Backdrop background={noteStyle.background} />
+      <DoneCheckbox note={note} noteStyle={noteStyle} style={styles.checkbox} />
+      <NoteTouchable
+        note={note}
+        isDraggable={isDraggable}
+        onOpenMenu={onOpenMenu}
+        style={[
+          styles.touchable,
+          isTodo(note) && styles.touchableAfterCheckbox,
+        ]}>
+        <View style={styles.content}>{children}</View>
+        {trailing}
+      </NoteTouchable>
     </SwipeActions>
   );
 }
