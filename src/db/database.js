@@ -68,6 +68,41 @@ class Database {
     this.#onWrite?.();
   }
 
+  /**
+   * Runs `task(transaction)` atomically, for work that is too large for one
+   * batch. All other access waits, so `task` must use only `transaction`.
+   */
+  async transaction(task) {
+    const result = await this.withWriteLock(() =>
+      this.#statementQueue(() => this.#runTransaction(task)),
+    );
+    this.#onWrite?.();
+    return result;
+  }
+
+  async #runTransaction(task) {
+    const query = (sql, parameters) => this.#connection.query(sql, parameters);
+    const transaction = new Database({
+      query,
+      async batch(statements) {
+        for (const statement of statements) {
+          await query(...statement);
+        }
+      },
+    });
+    transaction.allocateSearchId = () => this.allocateSearchId();
+    await transaction.query('BEGIN');
+    try {
+      const result = await task(transaction);
+      await transaction.query('COMMIT');
+      return result;
+    } catch (error) {
+      // ROLLBACK fails if SQLite has rolled back already, as on a full disk.
+      await transaction.query('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+
   /** Serializes read-modify-write tasks in call order. Not re-entrant. */
   withWriteLock(task) {
     return this.#writeLock(task);

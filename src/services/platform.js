@@ -6,10 +6,12 @@ export const PLATFORM_SERVICES = {
 
   // Paths are relative to the app's private storage, and bytes are Uint8Arrays.
   // Writes create parent directories; remove is recursive and idempotent.
+  // readRange(path, offset, length) reads a non-empty range within the file.
   // list(directory) resolves to entry names, and to [] for a missing directory.
   // getUrl(path) synchronously returns a URL that an Image or WebView can load.
   files: [
     'readBytes',
+    'readRange',
     'writeBytes',
     'appendBytes',
     'move',

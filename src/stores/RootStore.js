@@ -49,17 +49,22 @@ const RootStore = BaseModel.named('RootStore')
   })
   .volatile(() => ({is_ready: false, startup_error: null}))
   .actions(self => ({
+    async readLibraryId() {
+      const libraryId = await self.services.settings.getItem(LIBRARY_ID_KEY);
+      return libraryId ?? INITIAL_LIBRARY_ID;
+    },
+
     /** Opens the current library. Runs again after a failure or a switch. */
     start: flow(function* () {
       self.is_ready = false;
       self.startup_error = null;
       try {
         const [libraryId] = yield Promise.all([
-          self.services.settings.getItem(LIBRARY_ID_KEY),
+          self.readLibraryId(),
           self.settings.load(),
           self.edition.load(),
         ]);
-        yield self.library.open(libraryId ?? INITIAL_LIBRARY_ID);
+        yield self.library.open(libraryId);
         yield Promise.all([self.locks.load(), self.folders.reload()]);
       } catch (error) {
         self.startup_error = error;
@@ -69,9 +74,12 @@ const RootStore = BaseModel.named('RootStore')
       self.is_ready = true;
       // The first screen does not wait for these.
       yield Promise.all(
-        [self.trash.load(), self.reminders.load(), self.online.load()].map(
-          self.toasts.reportFailure,
-        ),
+        [
+          self.trash.load(),
+          self.backup.load(),
+          self.reminders.load(),
+          self.online.load(),
+        ].map(self.toasts.reportFailure),
       );
     }),
 

@@ -34,6 +34,11 @@ export const files = {
   getSize: async path => (await readBlob(path)).size,
   exists: async path => Boolean(await caches.match(getUrl(path))),
 
+  async readRange(path, offset, length) {
+    const blob = (await readBlob(path)).slice(offset, offset + length);
+    return new Uint8Array(await blob.arrayBuffer());
+  },
+
   async appendBytes(path, bytes) {
     const head = (await files.exists(path)) ? await readBlob(path) : '';
     await writeBlob(path, new Blob([head, bytes]));

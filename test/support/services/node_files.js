@@ -11,8 +11,18 @@ export function createNodeFiles(rootDirectory) {
     return resolvePath(path);
   }
 
+  async function readRange(path, offset, length) {
+    const file = await fs.open(resolvePath(path));
+    try {
+      return (await file.read(Buffer.alloc(length), 0, length, offset)).buffer;
+    } finally {
+      await file.close();
+    }
+  }
+
   return {
     readBytes: path => fs.readFile(resolvePath(path)),
+    readRange,
     writeBytes: async (path, bytes) =>
       fs.writeFile(await createParent(path), bytes),
     appendBytes: async (path, bytes) =>
