@@ -1,11 +1,13 @@
 import {unlink} from '@dr.pogodin/react-native-fs';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {UserError} from '../../src/rules/user_error';
+import {waitForModalDismissal} from '../platform/modal_dismissal';
 
 const NO_SELECTION_LIMIT = 0;
 
 export const photos = {
   async pick(source, {isMultiple}) {
+    await waitForModalDismissal();
     const launchPicker =
       source === 'camera' ? launchCamera : launchImageLibrary;
     const {

@@ -4,6 +4,7 @@ import {Platform} from 'react-native';
 import Printer from 'react-native-print';
 import Share from 'react-native-share';
 import {getAbsolutePath} from '../platform/files';
+import {waitForModalDismissal} from '../platform/modal_dismissal';
 
 /**
  * Other apps can read only from the cache. The copies stay until the next share,
@@ -31,6 +32,7 @@ function buildShareOptions(message, urls) {
 export const sharing = {
   async composeMail({subject, html, text, files}) {
     const urls = await copyToCache(files);
+    await waitForModalDismissal();
     if (await isAvailableAsync()) {
       await composeAsync({
         subject,
@@ -47,6 +49,7 @@ export const sharing = {
   async composeSms({text, files}) {
     const urls = await copyToCache(files);
     const target = {social: Share.Social.SMS, recipient: ''};
+    await waitForModalDismissal();
     if (Platform.OS === 'android') {
       await Share.shareSingle({...target, ...buildShareOptions(text, urls)});
     } else if (urls.length <= 1) {
@@ -57,5 +60,8 @@ export const sharing = {
     }
   },
 
-  print: ({title, html}) => Printer.print({jobName: title, html}),
+  async print({title, html}) {
+    await waitForModalDismissal();
+    await Printer.print({jobName: title, html});
+  },
 };

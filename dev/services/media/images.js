@@ -17,6 +17,20 @@ async function saveBitmap(bitmap, path, {crop, size, format}) {
   );
 }
 
+/** In a browser, Svg.toDataURL turns the " in a pin's label into '. */
+async function captureSvg(svg) {
+  const markup = new XMLSerializer().serializeToString(svg.elementRef.current);
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(markup)}`;
+  await image.decode();
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: image.width * SNAPSHOT_PIXEL_DENSITY,
+    height: image.height * SNAPSHOT_PIXEL_DENSITY,
+  });
+  canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height);
+  return canvas.toDataURL().split(',')[1];
+}
+
 export const images = {
   async decode(url) {
     const bitmap = await createImageBitmap(await (await fetch(url)).blob());
@@ -28,11 +42,5 @@ export const images = {
     };
   },
 
-  captureSvg: svg =>
-    new Promise(resolve =>
-      svg.toDataURL(resolve, {
-        width: svg.props.width * SNAPSHOT_PIXEL_DENSITY,
-        height: svg.props.height * SNAPSHOT_PIXEL_DENSITY,
-      }),
-    ),
+  captureSvg,
 };

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {G, Path, Rect, Text} from 'react-native-svg';
+import {Path, Rect, Text} from 'react-native-svg';
 import {TOWN_FONT_SIZE, TOWN_LABEL_OFFSET} from '../../rules/map/geometry.mjs';
 import {getShapeTransform} from '../../rules/sketch/view';
 import {MAP_COLORS, MAP_FONTS, MAP_LAYERS} from './map_style';
@@ -35,20 +35,19 @@ export const BaseMap = memo(function BaseMap({scene: {view, tiles, towns}}) {
         strokeWidth={TOWN_DOT_DIAMETER}
         strokeLinecap="round"
       />
-      <G>
-        {towns.map(({key, name, x, y, isMajor}) => (
-          <Text
-            key={key}
-            x={x}
-            y={y - TOWN_LABEL_OFFSET}
-            textAnchor="middle"
-            fontSize={isMajor ? TOWN_FONT_SIZE + 1 : TOWN_FONT_SIZE}
-            fontFamily={isMajor ? MAP_FONTS.strong : MAP_FONTS.regular}
-            fill={isMajor ? MAP_COLORS.majorTown : MAP_COLORS.town}>
-            {name}
-          </Text>
-        ))}
-      </G>
+
+      {towns.map(({key, name, x, y, isMajor}) => (
+        <Text
+          key={key}
+          x={x}
+          y={y + TOWN_LABEL_OFFSET}
+          textAnchor="middle"
+          fontSize={isMajor ? TOWN_FONT_SIZE + 1 : TOWN_FONT_SIZE}
+          fontFamily={isMajor ? MAP_FONTS.strong : MAP_FONTS.regular}
+          fill={isMajor ? MAP_COLORS.majorTown : MAP_COLORS.town}>
+          {name}
+        </Text>
+      ))}
     </>
   );
 });

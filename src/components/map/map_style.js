@@ -4,7 +4,6 @@ import {TYPOGRAPHY} from '../../theme/tokens';
 export const MAP_COLORS = {
   water: '#AFD3E6',
   land: '#F5F1E4',
-  river: '#8FC0DB',
   regionBorder: '#D6CDBA',
   countryBorder: '#A8918F',
   town: '#4A524C',
@@ -17,7 +16,7 @@ export const MAP_COLORS = {
 /** The path layers of a tile, from the bottom up. */
 export const MAP_LAYERS = [
   {name: 'land', fill: MAP_COLORS.land},
-  {name: 'rivers', stroke: MAP_COLORS.river, width: 1.2},
+  {name: 'rivers', stroke: MAP_COLORS.water, width: 1.6},
   {name: 'lakes', fill: MAP_COLORS.water},
   {name: 'regions', stroke: MAP_COLORS.regionBorder, width: 1},
   {name: 'borders', stroke: MAP_COLORS.countryBorder, width: 1.2},

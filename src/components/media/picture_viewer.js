@@ -4,18 +4,18 @@ import {StatusBar} from 'react-native';
 import {getAttachmentLabel} from '../../rules/attachments';
 import {DARK_THEME} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
+import {ScreenHeader} from '../header/screen_header';
 import {ThemeContext} from '../hooks/use_theme';
 import {Screen} from '../layout/screen';
 import {Overlay} from '../sheets/overlay';
 import {useCloseSheet} from '../sheets/sheet_context';
-import {OverlayHeader} from './overlay_header';
 import {ZoomablePicture} from './zoomable_picture';
 
 /** Shows a picture full screen. Resolves to 'edit', 'delete' or undefined. */
 export function PictureViewer({attachment, canEdit}) {
   const closeSheet = useCloseSheet();
   const header = (
-    <OverlayHeader
+    <ScreenHeader
       title={getAttachmentLabel(attachment)}
       onBack={() => closeSheet()}>
       {canEdit && attachment.kind !== 'photo' && (
@@ -32,7 +32,7 @@ export function PictureViewer({attachment, canEdit}) {
           onPress={() => closeSheet('delete')}
         />
       )}
-    </OverlayHeader>
+    </ScreenHeader>
   );
   return (
     <Overlay>

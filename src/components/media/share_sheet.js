@@ -2,13 +2,13 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Printer from 'lucide-react-native/icons/printer';
 import Send from 'lucide-react-native/icons/send';
+import {when} from 'mobx';
 import {ListRow} from '../cells/list_row';
 import {useStores} from '../hooks/use_stores';
 import {Sheet} from '../sheets/sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
 import {TransferSheet} from '../transfer/transfer_sheet';
 import {useBusyTask} from './use_busy_task';
-import {waitForSheetDismissal} from './wait_for_sheet_dismissal';
 
 /** Shares the stored note, so the caller saves pending changes first. */
 export function ShareSheet({noteId}) {
@@ -17,7 +17,8 @@ export function ShareSheet({noteId}) {
 
   async function shareWithSystem(shareNote) {
     closeSheet();
-    await waitForSheetDismissal(sheets);
+    // iOS would dismiss the composer together with a sheet that presented it.
+    await when(() => sheets.stack.length === 0);
     await shareNote(noteId);
   }
 

@@ -2,7 +2,6 @@ import {useCallback} from 'react';
 import {useStores} from '../hooks/use_stores';
 import {AttachSheet} from './attach_sheet';
 import {useSketchEditor} from './use_sketch_editor';
-import {waitForSheetDismissal} from './wait_for_sheet_dismissal';
 
 /**
  * Returns `openAttachMenu()`, which resolves to the new attachments. Their files
@@ -21,7 +20,6 @@ export function useAttachMenu(noteId) {
       return attachment ? [attachment] : [];
     }
     const lockRevision = library.lock_revision;
-    await waitForSheetDismissal(sheets);
     const photos = await media.pickPhotos(source, {isMultiple: true});
     const attachments = await media.importPhotos(photos);
     if (attachments.length > 0 && library.lock_revision !== lockRevision) {

@@ -10,9 +10,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ATTACHMENT_KIND_LABELS} from '../../rules/attachments';
 import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
+import {ScreenHeader} from '../header/screen_header';
 import {useStores} from '../hooks/use_stores';
 import {Screen} from '../layout/screen';
-import {OverlayHeader} from '../media/overlay_header';
 import {useBusyTask} from '../media/use_busy_task';
 import {useMenu} from '../sheets/menu_sheet';
 import {Overlay} from '../sheets/overlay';
@@ -70,7 +70,7 @@ export const SketchFrame = observer(function SketchFrame({
   }
 
   const header = (
-    <OverlayHeader
+    <ScreenHeader
       title={ATTACHMENT_KIND_LABELS[sketch.kind]}
       onBack={requestClose}>
       {headerControls}
@@ -93,7 +93,7 @@ export const SketchFrame = observer(function SketchFrame({
         style={styles.saveButton}
         onPress={saveSketch}
       />
-    </OverlayHeader>
+    </ScreenHeader>
   );
   return (
     <Overlay onRequestClose={requestClose}>

@@ -16,7 +16,8 @@ export const TILE_LEVELS = [
 ];
 
 export const TOWN_FONT_SIZE = 12;
-export const TOWN_LABEL_OFFSET = 6;
+/** A name is below its dot, where a pin on the town does not hide it. */
+export const TOWN_LABEL_OFFSET = 18;
 
 const TILES_PER_PACK_SIDE = 4;
 const MAX_LATITUDE = 85.0511;

@@ -7,7 +7,7 @@ import {toWorldPoint} from './view';
 const PEN_OPTIONS = {
   thinning: 0.3,
   smoothing: 0.6,
-  streamline: 0.4,
+  streamline: 0.25,
   last: true,
 };
 
