@@ -1,12 +1,11 @@
-// These queries bypass the gate, because a locked note must still ring. They
-// return no text of a note that has a passcode above it, even while unlocked:
-// a notification outlives the unlock.
 import {
   MAX_OVERDUE_COUNT,
   getAnniversaryReminderTime,
 } from '../rules/reminders';
 import {APP_PASSCODE_KEY} from './gate';
 
+// Bypasses the gate, because a locked note must still ring. It selects no text
+// that has a passcode, even while unlocked: a notification outlives the unlock.
 const REMINDER_NOTES = `(
   SELECT id AS noteId, type, done, deadline, alarmAt, nextNoteId, isProtected,
     iif(isProtected, NULL, title) AS title,
@@ -29,7 +28,10 @@ export function listUpcomingAlarms(db, now, limit) {
   );
 }
 
-/** A note that has a next occurrence has passed its anniversary on to it. */
+/**
+ * Bypasses the gate for dates only. A note that has a next occurrence has
+ * passed its anniversary on to it.
+ */
 export function listUpcomingAnniversaries(db, now, limit) {
   return db.query(
     `SELECT * FROM anniversaries CROSS JOIN ${REMINDER_NOTES} USING (noteId)
@@ -77,7 +79,10 @@ export function listReminderNotes(db, noteIds) {
   );
 }
 
-/** Updates remindAt where it is unset, has passed, or the clock moved back. */
+/**
+ * Updates remindAt where it is unset, has passed, or the clock moved back.
+ * Bypasses the gate, and returns nothing.
+ */
 export function refreshAnniversaryReminders(db, now) {
   return db.withWriteLock(async () => {
     const rows = await db.query(

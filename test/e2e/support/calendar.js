@@ -1,0 +1,35 @@
+import {getButton, openApp} from './fixtures';
+
+/** Sets the running clock to `wallClock` in the page's time zone. */
+export async function setClock(page, wallClock) {
+  const timestamp = await page.evaluate(value => Date.parse(value), wallClock);
+  await page.clock.setSystemTime(timestamp);
+}
+
+/** Opens the app at noon on Friday 8 January 2027. */
+export async function openAppAtNoon(page) {
+  await setClock(page, '2027-01-08T12:00');
+  await openApp(page);
+}
+
+export function getDots(page, dayName) {
+  return getButton(page, dayName).getByRole('img');
+}
+
+export async function goToMonth(page, monthName, year) {
+  await page.getByRole('button', {name: 'choose month and year'}).click();
+  await page.getByRole('textbox', {name: 'Year'}).fill(year);
+  await getButton(page, monthName).click();
+}
+
+export function getNotification(page, title) {
+  return getButton(page, `Notification: ${title}`);
+}
+
+export function listPendingTitles(page) {
+  return page.evaluate(() =>
+    [...window.tuckleaf.store.services.notifier.pending.values()]
+      .sort((a, b) => a.at - b.at)
+      .map(notification => notification.title),
+  );
+}
