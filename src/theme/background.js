@@ -76,14 +76,16 @@ export const getBackground = memoize(
 
 /**
  * Returns the background of a folder's card, which shows `color` too: a pattern
- * is redrawn in that colour, and a bare fill is blended from its tint.
+ * is redrawn in that colour, and a bare fill is blended from its tint. Photos
+ * and the dark backgrounds are shown unchanged.
  */
 export const getCardBackground = memoize((themeId, isDarkMode, color) => {
   const background = getBackground(themeId, isDarkMode, color);
-  if (background.photoUri) {
+  const isAlwaysDark = getBackground(themeId, false, color).isDark;
+  if (isAlwaysDark || background.photoUri) {
     return background;
   }
-  const form = buildTintedForm(color, background.isDark);
+  const form = buildTintedForm(color, isDarkMode);
   const isBlended =
     background.marks.length === 0 && background.id !== DEFAULT_BACKGROUND_ID;
   const fill = isBlended ? [...form.fill, ...background.fill] : form.fill;

@@ -11,11 +11,18 @@ export const Backdrop = memo(function Backdrop({
   background,
   lineHeight,
   lineOffset,
+  patternOpacity,
 }) {
   const tile = usePatternTile(background, lineHeight);
   return (
     <BackdropFill background={background}>
-      {tile && <TiledPattern tile={tile} offset={lineOffset} />}
+      {tile && (
+        <TiledPattern
+          tile={tile}
+          offset={lineOffset}
+          opacity={patternOpacity}
+        />
+      )}
     </BackdropFill>
   );
 });

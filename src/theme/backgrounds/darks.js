@@ -27,12 +27,12 @@ export const DARKS = [
     tile: STARS,
     light: {
       fill: ['#141A3C', '#2B1F52'],
-      marks: ['#484C8C', '#615020'],
+      marks: ['#484C8C', '#5E468F'],
       ink: '#F3F1FF',
     },
     dark: {
       fill: ['#0C1028', '#1D1539'],
-      marks: ['#393D74', '#54451B'],
+      marks: ['#393D74', '#4F3A7C'],
       ink: '#E9E7FA',
     },
   },
@@ -53,8 +53,8 @@ export const DARKS = [
     id: 'velvet',
     name: 'Velvet',
     tile: DIAMONDS,
-    light: {fill: ['#4A1428'], marks: ['#68273E', '#6E4A22'], ink: '#FFEFF2'},
-    dark: {fill: ['#320D1B'], marks: ['#4F1C2F', '#5A3C1B'], ink: '#F8E3E8'},
+    light: {fill: ['#4A1428'], marks: ['#68273E', '#8A3053'], ink: '#FFEFF2'},
+    dark: {fill: ['#320D1B'], marks: ['#4F1C2F', '#702542'], ink: '#F8E3E8'},
   },
   {
     id: 'ember',

@@ -81,7 +81,7 @@ export const PRINTS = [
     name: 'Lemons',
     tile: LEMONS,
     light: {fill: ['#FFFDEE'], marks: ['#FFEC94', '#C6E5AE'], ink: '#332E0A'},
-    dark: {fill: ['#212114'], marks: ['#484114', '#2A4626'], ink: '#F8F4D4'},
+    dark: {fill: ['#12202B'], marks: ['#544C14', '#2A4626'], ink: '#F8F4D4'},
   },
   {
     id: 'terrazzo',

@@ -6,7 +6,7 @@ export const ICON_ROWS_BY_GROUP = {
     ['file-text', 'Document', 'page paperwork text note'],
     ['notebook-pen', 'Notebook', 'notes journal writing'],
     ['book-heart', 'Diary', 'journal private memories'],
-    ['list-checks', 'Checklist', 'todo tasks jobs chores errands'],
+    ['list-checks', 'Checklist', 'todo to-do tasks jobs chores errands'],
     ['calendar', 'Calendar', 'date schedule appointments events plans'],
     ['star', 'Star', 'favourite favorite important best'],
     ['heart', 'Heart', 'love favourite favorite wishlist'],
