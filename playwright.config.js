@@ -6,6 +6,7 @@ const baseURL = `http://127.0.0.1:${port}`;
 
 module.exports = defineConfig({
   testDir: 'test/e2e',
+  globalTeardown: './test/e2e/support/drop_database.mjs',
   fullyParallel: true,
   forbidOnly: true,
   workers: '75%',
@@ -24,7 +25,12 @@ module.exports = defineConfig({
   webServer: {
     command: 'npm run dev -- --built',
     url: baseURL,
-    env: {PORT: port},
+    // Runs on different ports do not share a database.
+    env: {
+      PORT: port,
+      DATABASE_NAME: `tuckleaf_test_${port}`,
+      LOG_LEVEL: 'error',
+    },
     timeout: 300000,
     gracefulShutdown: {signal: 'SIGTERM', timeout: 5000},
   },

@@ -1,0 +1,40 @@
+import {queryFirst} from '../db/pool.js';
+import {HttpError} from '../http/errors.js';
+
+/** Returns `{id, handle}`, or null if `handle` is taken. */
+export function insertUser(db, handle, passwordHash) {
+  return queryFirst(
+    db,
+    `INSERT INTO users (handle, password_hash) VALUES ($1, $2)
+     ON CONFLICT (handle) DO NOTHING RETURNING id, handle`,
+    [handle, passwordHash],
+  );
+}
+
+/** Returns `{id, handle}` or throws a 404. Handles are public addresses. */
+export async function getUserByHandle(db, handle) {
+  const user = await queryFirst(
+    db,
+    'SELECT id, handle FROM users WHERE handle = $1',
+    [handle],
+  );
+  if (!user) {
+    const message = `No one has the handle “${handle}”.`;
+    throw new HttpError(404, 'unknown_handle', message, {field: 'handle'});
+  }
+  return user;
+}
+
+export async function getPasswordHash(db, userId) {
+  const row = await queryFirst(
+    db,
+    'SELECT password_hash FROM users WHERE id = $1',
+    [userId],
+  );
+  return row.password_hash;
+}
+
+/** Cascades to the user's sessions, transfers, connections and sync links. */
+export async function deleteUser(db, userId) {
+  await db.query('DELETE FROM users WHERE id = $1', [userId]);
+}
