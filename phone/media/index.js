@@ -1,7 +1,7 @@
-import {getNetworkStateAsync} from 'expo-network';
 import {readBundledAsset} from '../platform/bundled_assets';
 import {images} from './images';
 import {location} from './location';
+import {network} from './network';
 import {permissions} from './permissions';
 import {photos} from './photos';
 import {sharing} from './sharing';
@@ -16,6 +16,6 @@ export function createMediaServices() {
       readPack: fileName => readBundledAsset(`map/${fileName}`, 'utf8'),
     },
     sharing,
-    network: {isOnline: async () => (await getNetworkStateAsync()).isConnected},
+    network,
   };
 }

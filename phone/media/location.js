@@ -1,13 +1,16 @@
 import Geolocation from '@react-native-community/geolocation';
 import {requestPosition} from '../../src/utils/request_position';
+import {network} from './network';
 
 export const location = {
-  getPosition() {
+  async getPosition() {
     // The permissions service has already asked.
     Geolocation.setRNConfiguration({
       skipPermissionRequests: true,
       enableBackgroundLocationUpdates: false,
     });
-    return requestPosition(Geolocation);
+    // Offline only GPS can give a fix; online, the network gives one indoors.
+    const enableHighAccuracy = !(await network.isOnline());
+    return requestPosition(Geolocation, {enableHighAccuracy});
   },
 };

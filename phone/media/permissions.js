@@ -1,32 +1,41 @@
 import {Platform} from 'react-native';
-import {check, PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {
+  checkMultiple,
+  PERMISSIONS,
+  requestMultiple,
+  RESULTS,
+} from 'react-native-permissions';
 
-function getSystemPermission(name) {
+/** Any one of the returned permissions is enough. */
+function listSystemPermissions(name) {
+  const {ANDROID, IOS} = PERMISSIONS;
   return Platform.select({
     ios: {
-      camera: PERMISSIONS.IOS.CAMERA,
-      photos: PERMISSIONS.IOS.PHOTO_LIBRARY,
-      location: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
+      camera: [IOS.CAMERA],
+      photos: [IOS.PHOTO_LIBRARY],
+      location: [IOS.LOCATION_WHEN_IN_USE],
     },
     android: {
-      camera: PERMISSIONS.ANDROID.CAMERA,
+      camera: [ANDROID.CAMERA],
       // The system's photo picker grants access to each chosen photo.
-      photos: null,
-      location: PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+      photos: [],
+      location: [ANDROID.ACCESS_COARSE_LOCATION, ANDROID.ACCESS_FINE_LOCATION],
     },
   })[name];
 }
 
-/** "Limited" and "unavailable" are not denials that Settings could reverse. */
-async function isAllowed(name, getStatus) {
-  const permission = getSystemPermission(name);
-  return (
-    permission === null ||
-    ![RESULTS.DENIED, RESULTS.BLOCKED].includes(await getStatus(permission))
+async function isAllowed(name, getStatuses) {
+  const systemPermissions = listSystemPermissions(name);
+  if (systemPermissions.length === 0) {
+    return true;
+  }
+  // "Limited" and "unavailable" are not denials by the user.
+  return Object.values(await getStatuses(systemPermissions)).some(
+    status => status !== RESULTS.DENIED && status !== RESULTS.BLOCKED,
   );
 }
 
 export const permissions = {
-  isGranted: name => isAllowed(name, check),
-  request: name => isAllowed(name, request),
+  isGranted: name => isAllowed(name, checkMultiple),
+  request: name => isAllowed(name, requestMultiple),
 };

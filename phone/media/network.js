@@ -1,0 +1,5 @@
+import {getNetworkStateAsync} from 'expo-network';
+
+export const network = {
+  isOnline: async () => (await getNetworkStateAsync()).isConnected,
+};
