@@ -12,6 +12,7 @@ import {ThemeContext} from '../hooks/use_theme';
 // Clears the tab bar and the Quick Memo button or add row above it.
 const TAB_BAR_CLEARANCE = 140;
 const KEYBOARD_CLEARANCE = 76;
+const HEADER_CLEARANCE = 64;
 
 /** Above a sheet the toast is at the top, where it covers none of the choices. */
 export const ToastBar = observer(function ToastBar({isAboveSheet}) {
@@ -44,7 +45,7 @@ export const ToastBar = observer(function ToastBar({isAboveSheet}) {
       <View
         style={[
           styles.anchor,
-          isAboveSheet ? {top: insets.top + 8} : {bottom},
+          isAboveSheet ? {top: insets.top + HEADER_CLEARANCE} : {bottom},
         ]}>
         <View role="status" style={styles.bar}>
           <Text variant="detail" style={styles.message}>
