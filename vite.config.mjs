@@ -1,5 +1,6 @@
 import {defineConfig} from 'vite';
 import {createReactNativePlugin} from './dev/vite/react_native_plugin.mjs';
+import {createTcpRelayPlugin} from './dev/vite/tcp_relay_plugin.mjs';
 
 // `.web.js` is for the libraries' own files; the app has none.
 const extensions = ['.web.js', '.web.mjs', '.mjs', '.js', '.json'];
@@ -21,7 +22,7 @@ export default defineConfig(({mode}) => {
     define,
     server,
     preview: server,
-    plugins: [createReactNativePlugin()],
+    plugins: [createReactNativePlugin(), createTcpRelayPlugin()],
     resolve: {
       alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
       extensions,
