@@ -1,3 +1,6 @@
+import {clipboard} from './clipboard';
+import {EditorHost} from './editor_host';
+
 export function createEditorServices() {
-  return {};
+  return {clipboard, EditorHost};
 }

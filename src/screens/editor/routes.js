@@ -1,1 +1,7 @@
-export const EDITOR_SCREENS = {};
+import {lazy} from 'react';
+
+const NoteScreen = lazy(async () => ({
+  default: (await import('./NoteScreen')).NoteScreen,
+}));
+
+export const EDITOR_SCREENS = {Note: {component: NoteScreen}};

@@ -1,0 +1,56 @@
+import {observer} from 'mobx-react';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {getUserMessage} from '../../rules/user_error';
+import {CENTERED_COLUMN, MARGIN} from '../../theme/tokens';
+import {Text} from '../controls/text';
+import {NoteDetailsBar} from '../details/note_details_bar';
+import {BackButton} from '../header/back_button';
+import {HeaderBar} from '../header/header_bar';
+import {useStores} from '../hooks/use_stores';
+import {useWindowLayout} from '../hooks/use_window_layout';
+import {NoteActions} from './note_actions';
+import {NoteMenuButton} from './note_menu_button';
+import {SaveStatus} from './save_status';
+
+export const NoteHeader = observer(function NoteHeader({session, background}) {
+  const {commands} = useStores().editor;
+  const {isShort} = useWindowLayout();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const footer = (
+    <View style={CENTERED_COLUMN}>
+      {session.save_error && (
+        <Text
+          variant="label"
+          role="alert"
+          style={[styles.error, {color: background.dangerInk}]}>
+          Not saved yet. {getUserMessage(session.save_error)}
+        </Text>
+      )}
+      {!(isShort && isKeyboardVisible) && (
+        <NoteDetailsBar
+          note={session.note}
+          background={background}
+          isReadOnly={session.note.readOnly}
+          onChange={session.changeDetails}
+          onDoneChange={commands.setDone}
+        />
+      )}
+    </View>
+  );
+  return (
+    <HeaderBar footer={footer}>
+      <StatusBar
+        barStyle={background.isDark ? 'light-content' : 'dark-content'}
+      />
+      <BackButton color={background.ink} />
+      <SaveStatus session={session} color={background.mutedInk} />
+      <NoteActions session={session} color={background.ink} />
+      <NoteMenuButton session={session} color={background.ink} />
+    </HeaderBar>
+  );
+});
+
+const styles = StyleSheet.create({
+  error: {paddingHorizontal: MARGIN, paddingBottom: 4},
+});

@@ -1,0 +1,31 @@
+import {StyleSheet, Text, View} from 'react-native';
+import {getFontStyle} from '../../../theme/fonts';
+import {useReader} from './reader_context';
+
+export function ReaderTitle({title, onHeightChange}) {
+  const {metrics, noteStyle} = useReader();
+  return (
+    <View onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
+      <View style={[styles.band, {backgroundColor: metrics.titleBackground}]} />
+      <Text
+        selectable
+        role="heading"
+        style={[
+          styles.text,
+          getFontStyle(noteStyle.font, {isBold: true}),
+          {
+            color: noteStyle.background.ink,
+            fontSize: metrics.titleFontSize,
+            lineHeight: metrics.titleLineHeight,
+          },
+        ]}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {position: 'absolute', top: 0, bottom: 0, left: '-50%', right: '-50%'},
+  text: {paddingVertical: 4},
+});

@@ -1,0 +1,47 @@
+// Tiptap's blocks, narrowed to the grammar in rules/html/note_grammar.js.
+import {Node} from '@tiptap/core';
+import {CodeBlock} from '@tiptap/extension-code-block';
+import {ListItem, TaskList} from '@tiptap/extension-list';
+import {Table, TableCell, TableHeader, TableRow} from '@tiptap/extension-table';
+import {TextAlign} from '@tiptap/extension-text-align';
+import {MIN_CELL_WIDTH} from '../../note_metrics';
+
+export const ITEM_CONTENT = 'paragraph (paragraph | list)*';
+const CELL_CONTENT = '(paragraph | list)+';
+
+const NoteDocument = Node.create({
+  name: 'doc',
+  topNode: true,
+  content: 'title (block | topLevel)+',
+  addStorage: () => ({noteType: 'memo'}),
+});
+
+const Alignment = TextAlign.extend({
+  addKeyboardShortcuts() {
+    return {
+      ...this.parent(),
+      'Mod-Shift-l': ({editor}) => editor.commands.unsetTextAlign(),
+    };
+  },
+}).configure({
+  types: ['heading', 'paragraph'],
+  alignments: ['center', 'right'],
+});
+
+export const BLOCK_EXTENSIONS = [
+  NoteDocument,
+  Alignment,
+  CodeBlock.extend({
+    addAttributes: () => ({}),
+    renderHTML: () => ['pre', ['code', 0]],
+  }),
+  ListItem.extend({content: ITEM_CONTENT}),
+  TaskList,
+  Table.extend({
+    group: 'topLevel',
+    renderHTML: () => ['table', ['tbody', 0]],
+  }).configure({cellMinWidth: MIN_CELL_WIDTH}),
+  TableRow,
+  TableCell.extend({content: CELL_CONTENT, renderHTML: () => ['td', 0]}),
+  TableHeader.extend({content: CELL_CONTENT, renderHTML: () => ['th', 0]}),
+];

@@ -1,0 +1,141 @@
+import {
+  decodeMessage,
+  encodeMessage,
+  INITIAL_PAGE_STATE,
+} from '../../editor/messages';
+import {applyPatch, isFullReplacement} from '../../editor/text_patch';
+import {getAttachmentLabel} from '../../rules/attachments';
+import {getFontFaces} from '../../theme/fonts';
+import {BaseModel} from './BaseModel';
+
+/** The app's end of the connection to the editor page. */
+export const EditorPage = BaseModel.named('EditorPage')
+  .volatile(() => ({
+    host: null,
+    is_ready: false,
+    session_id: 0,
+    revision: 0,
+    state: INITIAL_PAGE_STATE,
+    // The latest `{name, argument}` request for one of the editor's native views.
+    request: null,
+    queued_commands: [],
+    sent_font_ids: [],
+  }))
+  .views(self => ({
+    get session() {
+      return self.root.editor.session;
+    },
+    isActive: command => self.state.activeCommands.includes(command),
+    isDisabled: command => self.state.disabledCommands.includes(command),
+    getPicture: attachment => ({
+      id: attachment.id,
+      url: self.root.library.getFileUrl(attachment.fileUri),
+      width: attachment.width,
+      height: attachment.height,
+      label: getAttachmentLabel(attachment),
+    }),
+  }))
+  .actions(self => {
+    function post(type, fields) {
+      if (self.is_ready) {
+        self.host.postMessage(encodeMessage(type, fields));
+      }
+    }
+
+    const handlers = {
+      changeText({revision, title, bodyPatch}) {
+        if (revision !== self.revision + 1 && !isFullReplacement(bodyPatch)) {
+          post('resendText');
+          return;
+        }
+        self.revision = revision;
+        const bodyHtml = applyPatch(self.session.text.bodyHtml, bodyPatch);
+        self.session.changeText({title, bodyHtml});
+      },
+      changeState({state}) {
+        self.state = state;
+      },
+      request: request => self.addRequest(request),
+      copy: ({html, text}) =>
+        self.root.toasts.reportFailure(
+          self.services.clipboard.write({html, text}),
+        ),
+      showNotice: ({message}) => self.root.toasts.show(message),
+    };
+
+    return {
+      setHost(host) {
+        self.host = host;
+        self.disconnect();
+      },
+
+      connect() {
+        const commands = self.queued_commands;
+        self.is_ready = true;
+        self.showSession();
+        commands.forEach(({name, argument}) => self.runCommand(name, argument));
+      },
+
+      disconnect() {
+        self.is_ready = false;
+        self.state = INITIAL_PAGE_STATE;
+        self.sent_font_ids = [];
+      },
+
+      receiveMessage(json) {
+        const {type, sessionId, ...fields} = decodeMessage(json);
+        if (sessionId === self.session_id) {
+          handlers[type](fields);
+        }
+      },
+
+      /** Loads the open note into the page, or empties the page if there is none. */
+      showSession() {
+        self.session_id += 1;
+        self.revision = 0;
+        self.state = INITIAL_PAGE_STATE;
+        self.queued_commands = [];
+        if (!self.session) {
+          post('closeNote');
+          return;
+        }
+        const {note, text} = self.session;
+        post('openNote', {
+          ...text,
+          sessionId: self.session_id,
+          noteType: note.type,
+          pictures: note.attachments.map(self.getPicture),
+        });
+      },
+
+      /** Queues the command while the page loads, as it may after the camera. */
+      runCommand(name, argument) {
+        if (!self.is_ready) {
+          self.queued_commands = [...self.queued_commands, {name, argument}];
+          return;
+        }
+        if (name === 'focus') {
+          self.host.requestFocus();
+        }
+        post('runCommand', {name, argument});
+      },
+
+      addRequest(request) {
+        self.request = request;
+      },
+
+      setAppearance: css => post('setAppearance', {css}),
+
+      async sendFont(fontId) {
+        if (self.sent_font_ids.includes(fontId)) {
+          return;
+        }
+        self.sent_font_ids = [...self.sent_font_ids, fontId];
+        // One at a time, so that the regular face does not wait for the others.
+        for (const {fileName, ...faceStyle} of getFontFaces(fontId)) {
+          const base64 = await self.services.fonts.readFontFile(fileName);
+          post('addFontFace', {family: fontId, base64, ...faceStyle});
+        }
+      },
+    };
+  });
