@@ -1,4 +1,5 @@
 import {getNote} from '../../src/db/note_records';
+import {addCleanup} from './cleanup';
 import {startStore} from './test_store';
 
 export const PASSCODE = '1234';
@@ -38,4 +39,12 @@ export async function failAttempts(store, scope, attemptCount) {
 export function leaveAndReturn(store) {
   store.app.setForeground(false);
   store.app.setForeground(true);
+}
+
+/** Replaces both clocks and the timers until the test ends. */
+export function installFakeClock() {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  addCleanup(() => jest.useRealTimers());
 }
