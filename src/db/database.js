@@ -37,6 +37,7 @@ class Database {
       await this.query(pragma);
     }
     await this.batch([...migrationStatements, ...GATE_STATEMENTS]);
+    // Bypasses the gate: search ids are unique across all folders.
     const {searchId} = await this.queryFirst(
       'SELECT coalesce(max(searchId), 0) AS searchId FROM notes',
     );

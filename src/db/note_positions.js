@@ -4,6 +4,7 @@ import {buildUpdate} from './statements';
 
 export const POSITION_GAP = 2 ** 20;
 
+// Bypasses the gate: a locked folder still takes new memos.
 function buildMaxPositionSelect(done) {
   return `SELECT coalesce(max(position), 0) FROM notes
           WHERE folderId = ?1 AND deleted = 0 AND done = ${done}`;

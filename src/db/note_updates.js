@@ -1,5 +1,3 @@
-// Updates bypass the gate, so that text typed just before a lock is stored.
-// They return no content.
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import {assertBodySize} from '../rules/body_size';
@@ -27,6 +25,8 @@ import {
 } from './search_index';
 import {buildUpdate, pickColumns} from './statements';
 
+// Bypasses the gate, so that text typed just before a lock is stored. No
+// function of this module returns the content.
 async function getStoredNote(db, noteId) {
   const row = await db.queryFirst(
     `SELECT notes.*, bodyHtml, plainText FROM notes

@@ -1,3 +1,4 @@
+// Bypasses the gate: the files of locked notes are in use too.
 const IS_REFERENCED = `(
   EXISTS (SELECT 1 FROM attachments WHERE fileUri = candidate.fileUri)
   OR EXISTS (SELECT 1 FROM attachments WHERE thumbnailUri = candidate.fileUri)

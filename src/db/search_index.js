@@ -34,6 +34,7 @@ export function buildIndexDeletes(searchId) {
   ];
 }
 
+// Bypasses the gate: a folder can lock before its note is indexed.
 async function indexNextPendingNote(db) {
   const row = await db.queryFirst(
     `SELECT notes.*, plainText FROM notes

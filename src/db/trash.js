@@ -84,6 +84,7 @@ export async function listTrashedFolderNotes(
 
 /** Returns `{folderId, noteCount}` for each folder with notes in the trash. */
 export function countTrashedNotes(db) {
+  // Bypasses the gate: a locked folder still shows its counts.
   return db.query(
     `SELECT * FROM (
        SELECT id AS folderId,
