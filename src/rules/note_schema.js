@@ -68,7 +68,7 @@ const WALL_CLOCK_SCHEMA = v.pipe(v.string(), v.check(isWallClock));
 const FINITE_NUMBER_SCHEMA = v.pipe(v.number(), v.finite());
 const DIMENSION_SCHEMA = v.pipe(FINITE_NUMBER_SCHEMA, v.minValue(1));
 
-const ATTACHMENT_SCHEMA = v.object({
+export const ATTACHMENT_SCHEMA = v.object({
   id: ID_SCHEMA,
   kind: v.picklist(['photo', 'drawing', 'map']),
   fileUri: FILE_URI_SCHEMA,

@@ -1,3 +1,15 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import {ListRow} from '../cells/list_row';
+import {useLibraryCommands} from './use_library_commands';
+
 export function DeleteAllDataRow() {
-  return null;
+  const {deleteAllData} = useLibraryCommands();
+  return (
+    <ListRow
+      label="Delete all data"
+      icon={Eraser}
+      isDestructive
+      onPress={deleteAllData}
+    />
+  );
 }

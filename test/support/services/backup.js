@@ -1,3 +1,7 @@
+import net from 'node:net';
+
+const SHARED_DIRECTORY = 'shared';
+
 export function createEntitlements(edition = 'full') {
   const entitlements = {
     edition,
@@ -10,6 +14,55 @@ export function createEntitlements(edition = 'full') {
   return entitlements;
 }
 
-export function createBackupServices() {
-  return {entitlements: createEntitlements()};
+/** The picker chooses every file of the shared files area. */
+function createSharedFiles(files) {
+  const getSharedPath = name => `${SHARED_DIRECTORY}/${name}`;
+
+  async function copyFile(sourcePath, targetPath) {
+    await files.writeBytes(targetPath, await files.readBytes(sourcePath));
+  }
+
+  async function publish(zipFiles) {
+    for (const {name, path} of zipFiles) {
+      await copyFile(path, getSharedPath(name));
+    }
+    return true;
+  }
+
+  async function pick(directory) {
+    const names = await files.list(SHARED_DIRECTORY);
+    for (const name of names) {
+      await copyFile(getSharedPath(name), `${directory}/${name}`);
+    }
+    return names.map(name => ({name, path: `${directory}/${name}`}));
+  }
+
+  return {
+    pick,
+    publish,
+    saveAs: publish,
+    list: () => files.list(SHARED_DIRECTORY),
+    remove: name => files.remove(getSharedPath(name)),
+  };
+}
+
+function createWakeLock() {
+  const tags = new Set();
+  return {
+    tags,
+    acquire: async tag => tags.add(tag),
+    release: async tag => tags.delete(tag),
+  };
+}
+
+export function createBackupServices({files}) {
+  return {
+    entitlements: createEntitlements(),
+    sharedFiles: createSharedFiles(files),
+    tcp: {
+      createServer: net.createServer,
+      getLocalAddress: async () => '127.0.0.1',
+    },
+    wakeLock: createWakeLock(),
+  };
 }

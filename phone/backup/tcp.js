@@ -1,0 +1,14 @@
+import {getIpAddressAsync} from 'expo-network';
+import TcpSocket from 'react-native-tcp-socket';
+
+// What expo-network reports without Wi-Fi.
+const UNSPECIFIED_ADDRESS = '0.0.0.0';
+
+export const tcp = {
+  createServer: TcpSocket.createServer,
+
+  async getLocalAddress() {
+    const address = await getIpAddressAsync();
+    return address === UNSPECIFIED_ADDRESS ? null : address;
+  },
+};

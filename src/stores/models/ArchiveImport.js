@@ -1,0 +1,91 @@
+import union from 'lodash/union';
+import without from 'lodash/without';
+import {openCipher} from '../../backup/archive_cipher';
+import {openArchive} from '../../backup/archive_parts';
+import {deleteDisposableLibraries, withLibrary} from '../../backup/libraries';
+import {mergeLibrary} from '../../backup/merge_library';
+import {recoverFolder} from '../../backup/recover_folder';
+import {stageArchive} from '../../backup/stage_archive';
+import {APP_SCOPE} from '../../db/gate';
+import {setPasscode} from '../../db/passcodes';
+import {indexPendingNotes} from '../../db/search_index';
+import {BaseModel} from './BaseModel';
+
+const PICKED_FILES_DIRECTORY = 'backup/import';
+
+/**
+ * The steps of an import, in order. `staged` is the result of stageArchive, and
+ * `passcodes` is a Map of the new passcodes by lock scope.
+ */
+export const ArchiveImport = BaseModel.named('ArchiveImport').actions(self => {
+  async function addToCurrentLibrary(staged, addRecords, options) {
+    const {folders, library, locks} = self.root;
+    const target = {db: self.db, directory: library.directory};
+    const result = await withLibrary(self.services, staged.libraryId, source =>
+      addRecords(self.services, {...options, source, target}),
+    );
+    await Promise.all([locks.load(), folders.reload()]);
+    return result;
+  }
+
+  return {
+    pickZipFiles() {
+      return self.root.locks.runSystemPrompt(() =>
+        self.services.sharedFiles.pick(PICKED_FILES_DIRECTORY),
+      );
+    },
+
+    openArchive: (zipFiles, onProgress) =>
+      openArchive(self.services.files, zipFiles, onProgress),
+
+    openCipher: (archive, password) =>
+      openCipher(self.services.crypto, archive.manifest, password),
+
+    stageArchive: options => stageArchive(self.services, options),
+
+    async replaceLibrary(staged, {passcodes = new Map()} = {}) {
+      const {backup, settings} = self.root;
+      await withLibrary(self.services, staged.libraryId, async ({db}) => {
+        for (const [scope, passcode] of passcodes) {
+          await setPasscode(self.services, db, scope, passcode);
+        }
+      });
+      await backup.earlier_libraries.activateLibrary(staged.libraryId);
+      await settings.update(staged.settings);
+    },
+
+    async mergeLibrary(staged, {passcodes = new Map(), onProgress} = {}) {
+      const {library, locks, toasts} = self.root;
+      const newScopes = [...passcodes.keys()].filter(
+        scope => !locks.hasPasscode(scope),
+      );
+      // Closing a scope is what drops its content from the other stores.
+      await library.setUnlockedScopes(
+        union(library.unlocked_scopes, newScopes),
+      );
+      try {
+        const counts = await addToCurrentLibrary(staged, mergeLibrary, {
+          passcodes,
+          onProgress,
+        });
+        await toasts.reportFailure(indexPendingNotes(self.db));
+        return counts;
+      } finally {
+        const folderIds = without(newScopes, APP_SCOPE);
+        await library.setUnlockedScopes(
+          without(library.unlocked_scopes, ...folderIds),
+        );
+      }
+    },
+
+    recoverFolder: (staged, options) =>
+      addToCurrentLibrary(staged, recoverFolder, options),
+
+    /** Deletes whatever a finished, cancelled or interrupted import has left. */
+    async deleteTemporaryFiles() {
+      const {root, services} = self;
+      await services.files.remove(PICKED_FILES_DIRECTORY);
+      await deleteDisposableLibraries(services, await root.readLibraryId());
+    },
+  };
+});

@@ -1,0 +1,81 @@
+import union from 'lodash/union';
+import {reaction} from 'mobx';
+import {addDisposer, flow} from 'mobx-state-tree';
+import {getShareHost, startShareServer} from '../../backup/share_server';
+import {BaseModel} from './BaseModel';
+
+const WAKE_LOCK_TAG = 'wifi-share';
+
+/** Serves one archive while its screen is open and the app is in front. */
+export const WifiShare = BaseModel.named('WifiShare')
+  .volatile(() => ({
+    is_screen_open: false,
+    server: null,
+    archive: null,
+    downloaded_names: [],
+    has_too_many_guesses: false,
+  }))
+  .views(self => ({
+    get can_serve() {
+      return self.is_screen_open && self.root.app.is_foreground;
+    },
+  }))
+  .actions(self => ({
+    afterAttach() {
+      addDisposer(
+        self,
+        reaction(() => self.can_serve, self.stop),
+      );
+    },
+
+    setScreenOpen(isOpen) {
+      self.is_screen_open = isOpen;
+    },
+
+    assertOnWifi: () => getShareHost(self.services.tcp),
+
+    /** Takes ownership of `archive`, and deletes it when sharing stops. */
+    start: flow(function* (archive) {
+      try {
+        self.server = yield startShareServer(self.services, {
+          parts: archive.parts,
+          onDownloaded: part => self.recordDownload(archive, part),
+          onExhausted: self.stopAfterGuesses,
+        });
+        self.downloaded_names = [];
+        self.has_too_many_guesses = false;
+        self.services.wakeLock.acquire(WAKE_LOCK_TAG);
+      } finally {
+        self.archive = archive;
+        if (!self.server || !self.can_serve) {
+          yield self.stop();
+        }
+      }
+    }),
+
+    recordDownload(archive, part) {
+      const {backup, toasts} = self.root;
+      self.downloaded_names = union(self.downloaded_names, [part.name]);
+      if (self.downloaded_names.length === archive.parts.length) {
+        toasts.reportFailure(backup.recordBackup(archive));
+      }
+    },
+
+    stopAfterGuesses() {
+      self.has_too_many_guesses = true;
+      self.stop();
+    },
+
+    async stop() {
+      const {archive, root, server} = self;
+      self.server = null;
+      self.archive = null;
+      if (server) {
+        server.stop();
+        self.services.wakeLock.release(WAKE_LOCK_TAG);
+      }
+      if (archive) {
+        await root.toasts.reportFailure(root.backup.discardArchive(archive));
+      }
+    },
+  }));
