@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import {flow, isAlive} from 'mobx-state-tree';
 import {openDatabase} from '../db/database';
 import {setUnlockedScopes} from '../db/gate';
@@ -84,7 +85,11 @@ export const LibraryStore = BaseModel.named('LibraryStore')
     async deleteOrphanFiles() {
       const {db, directory, services} = self;
       await deleteDetachedAttachments(db);
-      for (const fileUri of await listOrphanFiles(db)) {
+      const fileUris = difference(
+        await listOrphanFiles(db),
+        self.root.media.suspended_file_uris,
+      );
+      for (const fileUri of fileUris) {
         await services.files.remove(`${directory}/${fileUri}`);
         await removeOrphanCandidate(db, fileUri);
       }
