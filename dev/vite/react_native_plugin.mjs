@@ -1,7 +1,8 @@
-// Applies the two transforms that Metro applies and Vite does not: JSX in .js
-// files, and the extraction of Reanimated's worklets.
+// Applies the transforms that Metro applies and Vite does not: JSX in .js files,
+// the extraction of Reanimated's worklets, and `require` of an image.
 import {hash} from 'node:crypto';
 import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
 import {transformAsync} from '@babel/core';
 import {transformWithOxc} from 'vite';
 
@@ -39,6 +40,14 @@ async function transformWorkletsWithCache(code, filename) {
   return readFileSync(cacheUrl, 'utf8');
 }
 
+/** Vite would give a module object, which Image does not accept as a source. */
+function inlineRequiredImages(code, filename) {
+  return code.replace(/require\('(\.[^']+\.png)'\)/g, (match, relativePath) => {
+    const imagePath = path.resolve(path.dirname(filename), relativePath);
+    return `'data:image/png;base64,${readFileSync(imagePath, 'base64')}'`;
+  });
+}
+
 export function createReactNativePlugin() {
   mkdirSync(CACHE_DIRECTORY_URL, {recursive: true});
   return {
@@ -59,7 +68,7 @@ export function createReactNativePlugin() {
         const code = WORKLET_CODE_PATTERN.test(source)
           ? await transformWorkletsWithCache(source, id)
           : source;
-        return transformWithOxc(code, id, {
+        return transformWithOxc(inlineRequiredImages(code, id), id, {
           lang: 'jsx',
           jsx: {runtime: 'automatic'},
         });

@@ -61,7 +61,7 @@ const FAMILIES = [
     id: 'caveat',
     name: 'Caveat',
     group: 'handwriting',
-    scale: 1.3,
+    scale: 1.35,
     copyright: '© 2014 The Caveat Project Authors',
   },
   {

@@ -3,7 +3,6 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {getCardBackground} from '../../theme/background';
-import {getFontStyle} from '../../theme/fonts';
 import {RADIUS} from '../../theme/tokens';
 import {formatCount} from '../../utils/format_count';
 import {Badge} from '../controls/badge';
@@ -46,12 +45,10 @@ export const FolderCard = observer(function FolderCard({folder}) {
           </View>
         </View>
         <Text
+          font={font}
+          isBold
           numberOfLines={1}
-          style={[
-            styles.line,
-            getFontStyle(font, {isBold: true, fontSize: 17}),
-            {color: background.ink},
-          ]}>
+          style={[styles.line, {color: background.ink}]}>
           {folder.name}
         </Text>
         <Text

@@ -10,6 +10,7 @@ import {StylePicker} from '../style/picker/style_picker';
 import {StyleFormSheet} from '../style/style_form_sheet';
 import {useFolderStyle} from '../style/use_item_style';
 import {FolderFormFields} from './folder_form_fields';
+import {useNameDraft} from './use_name_draft';
 
 const FOLDER_STYLE_FIELDS = ['color', 'icon', 'font', 'themeId'];
 
@@ -38,10 +39,12 @@ export const FolderFormSheet = observer(function FolderFormSheet({folder}) {
         ? await folder.update(values)
         : await toasts.reportFailure(folders.createFolder(values));
       if (isSaved) {
-        closeSheet();
+        discardNameDraft();
+        closeSheet(true);
       }
     },
   });
+  const discardNameDraft = useNameDraft(form, folder?.id);
   const folderStyle = useFolderStyle(form.values);
 
   return (
@@ -49,7 +52,8 @@ export const FolderFormSheet = observer(function FolderFormSheet({folder}) {
       title={folder ? 'Edit folder' : 'New folder'}
       isDirty={form.dirty}
       isSaving={form.isSubmitting}
-      onSave={form.submitForm}>
+      onSave={form.submitForm}
+      onDiscard={discardNameDraft}>
       <StylePicker
         fields={FOLDER_STYLE_FIELDS}
         itemStyle={folderStyle}

@@ -19,7 +19,7 @@ export const DefaultStyleSheet = observer(function DefaultStyleSheet() {
 
   async function saveStyle() {
     if (await settings.update({defaultStyle})) {
-      closeSheet();
+      closeSheet(true);
     }
   }
 

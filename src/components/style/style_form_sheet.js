@@ -7,7 +7,14 @@ import {Sheet} from '../sheets/sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
 
 /** A tall sheet with Cancel and Save that asks before it discards changes. */
-export function StyleFormSheet({title, isDirty, isSaving, onSave, children}) {
+export function StyleFormSheet({
+  title,
+  isDirty,
+  isSaving,
+  onSave,
+  onDiscard,
+  children,
+}) {
   const {sheets} = useStores();
   const {isShort} = useWindowLayout();
   const closeSheet = useCloseSheet();
@@ -21,7 +28,8 @@ export function StyleFormSheet({title, isDirty, isSaving, onSave, children}) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      closeSheet();
+      onDiscard?.();
+      closeSheet(false);
     }
   }
 

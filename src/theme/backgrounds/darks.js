@@ -27,7 +27,7 @@ export const DARKS = [
     tile: STARS,
     light: {
       fill: ['#141A3C', '#2B1F52'],
-      marks: ['#484C8C', '#5E468F'],
+      marks: ['#484C8C', '#5C448C'],
       ink: '#F3F1FF',
     },
     dark: {

@@ -40,11 +40,12 @@ function listSurfaces(background) {
   const getFillColor = interpolate([baseColor, ...fill]);
   const paths = getPatternTile(background, 28)?.paths ?? [];
   const photoColors = photoUri ? GAMUT_CORNERS : [];
-  return [
+  const surfaces = [
     ...range(25).map(step => getFillColor(step / 24)),
     ...paths.map(path => path.stroke ?? path.fill),
     ...photoColors.map(color => interpolate([baseColor, color])(photoOpacity)),
-  ].map(color => formatHex(color));
+  ];
+  return [...new Set(surfaces.map(color => formatHex(color)))];
 }
 
 function listForms(colors, {isDark}) {
@@ -113,7 +114,7 @@ describe.each([
           const card = getCardBackground(themeId, theme.isDark, color);
           return listLowContrastPairs(
             [card.ink, card.mutedInk],
-            [...new Set(listSurfaces(card))],
+            listSurfaces(card),
           );
         }),
       40,

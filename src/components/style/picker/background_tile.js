@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import {View} from 'react-native';
 import {getBackground} from '../../../theme/background';
-import {getFontStyle} from '../../../theme/fonts';
 import {RADIUS} from '../../../theme/tokens';
 import {Icon} from '../../controls/icon';
 import {Text} from '../../controls/text';
@@ -37,7 +36,7 @@ export function BackgroundTile({
             lineHeight={SAMPLE_LINE_HEIGHT}
             lineOffset={SAMPLE_LINE_OFFSET}
           />
-          <Text style={[getFontStyle(font, {fontSize: 16}), {color: ink}]}>
+          <Text font={font} style={{color: ink}}>
             Aa
           </Text>
           {!isAvailable && (

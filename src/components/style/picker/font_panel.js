@@ -1,8 +1,4 @@
-import {
-  FONT_GROUPS,
-  getFontStyle,
-  SELECTABLE_FONTS,
-} from '../../../theme/fonts';
+import {FONT_GROUPS, SELECTABLE_FONTS} from '../../../theme/fonts';
 import {RADIUS} from '../../../theme/tokens';
 import {Text} from '../../controls/text';
 import {createThemedStyles} from '../../hooks/use_theme';
@@ -30,7 +26,7 @@ export function FontPanel({checkedId, width, onChoose}) {
         style={[styles.tile, isChecked && styles.checkedTile]}
         onPress={() => onChoose(id)}>
         {isChecked && <SelectionRing radius={RADIUS.control} />}
-        <Text style={[styles.name, getFontStyle(id, {fontSize: 17})]}>
+        <Text font={id} style={styles.name}>
           {name}
         </Text>
       </Choice>
