@@ -11,6 +11,9 @@ import {GOOGLE_KEYS} from './stand_ins/google/oauth.mjs';
 // Not a secret: it encrypts only the stand-ins' tokens.
 const ENCRYPTION_KEY = createHash('sha256').update('development').digest();
 
+// Stands in for tuckleaf://sync by handing its URL to the preview.
+const APP_LINK_PAGE = '<script>parent.postMessage(location.href, "*")</script>';
+
 /**
  * Returns an Express app, to be served at `origin`, with the real server under
  * /api and its real cloud clients pointed at the stand-ins under /stand-ins.
@@ -43,5 +46,7 @@ export function createDevBackend({origin, ...appOptions}) {
     .use('/api', api)
     .use('/stand-ins/google', createGoogleStandIn())
     .use('/stand-ins/evernote', createEvernoteStandIn(evernoteUrl))
-    .get('/stand-ins/app-link', (request, response) => response.send(''));
+    .get('/stand-ins/app-link', (request, response) =>
+      response.send(APP_LINK_PAGE),
+    );
 }

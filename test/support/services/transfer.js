@@ -1,3 +1,8 @@
+import {createMemoryBackend} from '../../../dev/services/transfer/memory_backend';
+
 export function createTransferServices() {
-  return {};
+  return {
+    backend: createMemoryBackend(),
+    authBrowser: {authorize: async url => url},
+  };
 }
