@@ -29,6 +29,9 @@ export const LockStore = BaseModel.named('LockStore')
     get is_app_locked() {
       return self.isLocked(APP_SCOPE);
     },
+    get is_folder_lock_shown() {
+      return self.isLocked(self.focused_folder_id);
+    },
     get protected_folders() {
       return self.root.folders.all.filter(folder => folder.hasPasscode);
     },

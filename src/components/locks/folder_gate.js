@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
+import {useLayoutEffect} from 'react';
 import {BackButton} from '../header/back_button';
 import {useStores} from '../hooks/use_stores';
 import {UnlockPad} from './unlock_pad';
@@ -12,7 +12,7 @@ export const FolderGate = observer(function FolderGate({folderId, children}) {
   const hasFocus = useIsFocused() && !locks.is_app_locked;
   useBiometricPrompt(folderId, hasFocus);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (hasFocus) {
       locks.focusFolder(folderId);
       return () => locks.blurFolder(folderId);

@@ -1,4 +1,4 @@
-import LockOpen from 'lucide-react-native/icons/lock-open';
+import Lock from 'lucide-react-native/icons/lock';
 import {observer} from 'mobx-react';
 import {Chip} from '../controls/chip';
 import {IconButton} from '../controls/icon_button';
@@ -23,7 +23,7 @@ export const LockNowButton = observer(function LockNowButton({folder, color}) {
     locks.lockScopes(folderIds);
   }
 
-  const props = {label: 'Lock now', icon: LockOpen, onPress: lockFolders};
+  const props = {label: 'Lock now', icon: Lock, onPress: lockFolders};
   return folder || contentWidth < MIN_WIDTH_FOR_LABEL ? (
     <IconButton color={color} {...props} />
   ) : (

@@ -66,5 +66,11 @@ const styles = StyleSheet.create({
   dots: {flexDirection: 'row', gap: 18},
   dot: {width: 15, height: 15, borderWidth: 2, borderRadius: 8},
   // VoiceOver skips a view whose opacity is zero.
-  input: {...StyleSheet.absoluteFill, color: 'transparent', opacity: 0.02},
+  input: {
+    ...StyleSheet.absoluteFill,
+    color: 'transparent',
+    opacity: 0.02,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -39,7 +39,7 @@ export const PasscodeField = observer(function PasscodeField({
       style={styles.field}
       onPress={editPasscode}>
       <Icon icon={isOn ? Lock : LockOpen} size={18} />
-      <Text numberOfLines={1} style={styles.label}>
+      <Text variant="detail" numberOfLines={1} style={styles.label}>
         Passcode
       </Text>
       <Text variant="caption" tone="muted">
@@ -54,8 +54,8 @@ const useStyles = createThemedStyles(theme => ({
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 12,
+    gap: 4,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderColor: theme.line,
     borderRadius: RADIUS.control,

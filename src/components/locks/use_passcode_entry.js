@@ -6,9 +6,10 @@ import {useStores} from '../hooks/use_stores';
 /**
  * Collects digits and passes each complete passcode to `onSubmit`, which
  * resolves to whether it was accepted. Typing can continue in the meantime.
+ * The calling component must be an observer.
  */
 export function usePasscodeEntry({hasFocus, onSubmit}) {
-  const {services, toasts} = useStores();
+  const {locks, services, toasts} = useStores();
   const inputRef = useRef(null);
   const [digits, setPartialDigits] = useState('');
   const [isChecking, setIsChecking] = useState(false);
@@ -20,6 +21,9 @@ export function usePasscodeEntry({hasFocus, onSubmit}) {
       inputRef.current.focus();
     }
   }, [hasFocus]);
+
+  // Digits left behind would shorten the next person's guess.
+  useEffect(() => setPartialDigits(''), [locks.session_id]);
 
   async function submitPasscode(passcode) {
     setIsChecking(true);
