@@ -16,6 +16,7 @@
   <!-- Photos and maps -->
   <uses-permission android:name="android.permission.CAMERA" />
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
+  <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
 
   <!-- Passcodes. expo-screen-capture throws at start-up without the last one. -->
   <uses-permission android:name="android.permission.USE_BIOMETRIC" />
@@ -34,6 +35,7 @@
   <uses-feature android:name="android.hardware.camera" android:required="false" />
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
   <uses-feature android:name="android.hardware.location" android:required="false" />
+  <uses-feature android:name="android.hardware.location.gps" android:required="false" />
   <uses-feature android:name="android.hardware.wifi" android:required="false" />
 
   <queries>
