@@ -61,7 +61,11 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: {es2022: true},
-  globals: {TextDecoder: 'readonly', TextEncoder: 'readonly'},
+  globals: {
+    performance: 'readonly',
+    TextDecoder: 'readonly',
+    TextEncoder: 'readonly',
+  },
   ignorePatterns: ['!.*.js', '/build/', '*.generated.*'],
   settings: {'import/resolver': {node: {extensions: ['.js', '.mjs']}}},
   rules: {

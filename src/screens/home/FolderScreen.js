@@ -25,7 +25,9 @@ const UnlockedFolder = observer(function UnlockedFolder({folder}) {
 
   return (
     <Screen
-      backdrop={background && <Backdrop background={background} />}
+      backdrop={
+        background && <Backdrop background={background} patternOpacity={0.4} />
+      }
       header={
         folderNotes.is_selecting ? (
           <SelectionHeader />

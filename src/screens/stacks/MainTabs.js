@@ -3,10 +3,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Folders from 'lucide-react-native/icons/folders';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import {observer} from 'mobx-react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useNotificationTaps} from '../../components/calendar/use_notification_taps';
 import {Icon} from '../../components/controls/icon';
 import {usePreloadEditor} from '../../components/editor/use_preload_editor';
+import {useStores} from '../../components/hooks/use_stores';
 import {useTheme} from '../../components/hooks/use_theme';
 import {useWindowLayout} from '../../components/hooks/use_window_layout';
 import {TYPOGRAPHY} from '../../theme/tokens';
@@ -43,7 +45,8 @@ const TABS = [
   },
 }));
 
-export function MainTabs() {
+export const MainTabs = observer(function MainTabs() {
+  const {locks} = useStores();
   const theme = useTheme();
   const {bottom} = useSafeAreaInsets();
   const {isWide} = useWindowLayout();
@@ -56,11 +59,14 @@ export function MainTabs() {
         tabBarInactiveTintColor: theme.muted,
         tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         tabBarLabelStyle: {...TYPOGRAPHY.caption, fontSize: 12},
-        tabBarStyle: {height: (isWide ? 48 : 60) + bottom},
+        tabBarStyle: {
+          display: locks.is_folder_lock_shown ? 'none' : 'flex',
+          height: (isWide ? 48 : 60) + bottom,
+        },
       }}>
       {TABS.map(tab => (
         <Tabs.Screen key={tab.name} {...tab} />
       ))}
     </Tabs.Navigator>
   );
-}
+});
