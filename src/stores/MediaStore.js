@@ -1,5 +1,5 @@
-import {observable} from 'mobx';
-import {types} from 'mobx-state-tree';
+import {observable, reaction} from 'mobx';
+import {addDisposer, types} from 'mobx-state-tree';
 import {MediaPermissions} from './media/MediaPermissions';
 import {PhotoImport} from './media/PhotoImport';
 import {PinSearch} from './media/PinSearch';
@@ -21,6 +21,14 @@ export const MediaStore = PhotoImport.named('MediaStore')
     // It is shown again only inside its note, once that is unlocked.
     suspended_work: observable.map({}, {deep: false}),
   }))
+  .views(self => ({
+    /** Files that no row references yet, and that clean-up must keep. */
+    get suspended_file_uris() {
+      return [...self.suspended_work.values()]
+        .flatMap(({attachments = []}) => attachments)
+        .flatMap(({fileUri, thumbnailUri}) => [fileUri, thumbnailUri]);
+    },
+  }))
   .actions(self => {
     /** Shows a failure. Resolves to true on success. */
     function runShareCommand(commandName, noteId) {
@@ -32,6 +40,15 @@ export const MediaStore = PhotoImport.named('MediaStore')
     }
 
     return {
+      afterAttach() {
+        // Suspended attachments name files of the library that they were made in.
+        const getLibraryId = () => self.root.library.id;
+        addDisposer(
+          self,
+          reaction(getLibraryId, () => self.suspended_work.clear()),
+        );
+      },
+
       sendNoteByMail: noteId => runShareCommand('sendNoteByMail', noteId),
       sendNoteBySms: noteId => runShareCommand('sendNoteBySms', noteId),
       printNote: noteId => runShareCommand('printNote', noteId),

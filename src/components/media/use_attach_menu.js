@@ -8,7 +8,7 @@ import {useSketchEditor} from './use_sketch_editor';
  * are written; the caller stores their rows.
  */
 export function useAttachMenu(noteId) {
-  const {library, media, sheets} = useStores();
+  const {media, sheets} = useStores();
   const {openSketch} = useSketchEditor(noteId);
   return useCallback(async () => {
     const source = await sheets.open(AttachSheet);
@@ -19,13 +19,7 @@ export function useAttachMenu(noteId) {
       const attachment = await openSketch(source);
       return attachment ? [attachment] : [];
     }
-    const lockRevision = library.lock_revision;
     const photos = await media.pickPhotos(source, {isMultiple: true});
-    const attachments = await media.importPhotos(photos);
-    if (attachments.length > 0 && library.lock_revision !== lockRevision) {
-      media.suspendWork(noteId, {attachments});
-      return [];
-    }
-    return attachments;
-  }, [library, media, noteId, openSketch, sheets]);
+    return media.importPhotos(photos);
+  }, [media, openSketch, sheets]);
 }
