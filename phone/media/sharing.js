@@ -1,10 +1,10 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {composeAsync, isAvailableAsync} from 'expo-mail-composer';
 import {Platform} from 'react-native';
-import Printer from 'react-native-print';
 import Share from 'react-native-share';
 import {getAbsolutePath} from '../platform/files';
 import {waitForModalDismissal} from '../platform/modal_dismissal';
+import {printHtml} from './print_html';
 
 /**
  * Other apps can read only from the cache. The copies stay until the next share,
@@ -60,8 +60,5 @@ export const sharing = {
     }
   },
 
-  async print({title, html}) {
-    await waitForModalDismissal();
-    await Printer.print({jobName: title, html});
-  },
+  print: printHtml,
 };

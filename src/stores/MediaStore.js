@@ -17,8 +17,8 @@ export const MediaStore = PhotoImport.named('MediaStore')
     pin_search: types.optional(PinSearch, {}),
   })
   .volatile(() => ({
-    // `{sketch}` or `{attachments}` by note id: work that a lock interrupted.
-    // It is shown again only inside its note, once that is unlocked.
+    // `{sketch}` or `{attachments}` by note id: work that a lock or a
+    // notification interrupted. It is shown again only inside its note.
     suspended_work: observable.map({}, {deep: false}),
   }))
   .views(self => ({

@@ -1,15 +1,19 @@
+import {useIsFocused} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {useEffect, useEffectEvent} from 'react';
 import {useStores} from '../hooks/use_stores';
 import {useSketchEditor} from './use_sketch_editor';
 
+// Lets the navigation that follows a notification tap happen first.
+const RESUME_DELAY_MS = 300;
+
 /**
- * Finishes the drawing, map or photos that a lock interrupted, and passes them
- * to `onAttach(attachments, replacedId)`. `noteId` must be null while the
- * note's folder is locked.
+ * Finishes the note's interrupted drawing, map or photos, and passes them to
+ * `onAttach(attachments, replacedId)`. Mount it only while the note is unlocked.
  */
 export function useAttachmentRecovery(noteId, onAttach) {
-  const {app, locks, media} = useStores();
+  const {app, locks, media, sheets} = useStores();
+  const isFocused = useIsFocused();
   const {resumeSketch} = useSketchEditor(noteId);
 
   const resumeWork = useEffectEvent(async () => {
@@ -28,12 +32,14 @@ export function useAttachmentRecovery(noteId, onAttach) {
     () =>
       reaction(
         () =>
+          isFocused &&
           app.is_foreground &&
+          sheets.stack.length === 0 &&
           !locks.is_app_locked &&
           media.suspended_work.has(noteId),
         canResume => canResume && resumeWork(),
-        {fireImmediately: true},
+        {delay: RESUME_DELAY_MS, fireImmediately: true},
       ),
-    [app, locks, media, noteId],
+    [app, isFocused, locks, media, noteId, sheets],
   );
 }

@@ -12,14 +12,18 @@ const EDITORS = {
 
 /** Both returned functions resolve to the saved attachment, or to null. */
 export function useSketchEditor(noteId) {
-  const {library, media, sheets, toasts} = useStores();
+  const {editor, media, sheets, toasts} = useStores();
   return useMemo(() => {
     async function resumeSketch(sketch) {
-      const lockRevision = library.lock_revision;
       const attachment = await sheets.open(EDITORS[sketch.kind], {sketch});
-      // An editor closes itself with an attachment or null; a lock, with neither.
-      if (attachment === undefined && library.lock_revision !== lockRevision) {
+      // A lock or a notification tap removes the editor without a result, and a
+      // link can open another note beneath it.
+      const isInterrupted = attachment
+        ? editor.session?.note.id !== noteId
+        : attachment === undefined && sketch.has_changes;
+      if (isInterrupted) {
         media.suspendWork(noteId, {sketch});
+        return null;
       }
       return attachment ?? null;
     }
@@ -34,5 +38,5 @@ export function useSketchEditor(noteId) {
     }
 
     return {openSketch, resumeSketch};
-  }, [library, media, noteId, sheets, toasts]);
+  }, [editor, media, noteId, sheets, toasts]);
 }

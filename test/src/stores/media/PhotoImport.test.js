@@ -115,3 +115,10 @@ test('pickBackgroundPhoto links to the settings after a denial', async () => {
   await store.toasts.current.action.onPress();
   expect(store.services.links.openedUrls).toEqual(['app-settings:']);
 });
+
+test('clean-up keeps the files of photos that a lock interrupted', async () => {
+  const attachments = await store.media.importPhotos([createTestPhoto()]);
+  store.media.suspendWork('note-id', {attachments});
+  await store.library.deleteOrphanFiles();
+  expect(await readSavedSize(attachments[0].fileUri)).toEqual([2048, 1536]);
+});
