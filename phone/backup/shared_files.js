@@ -21,34 +21,28 @@ async function catchCancellation(promise, cancelledResult) {
   }
 }
 
-async function copyPickedFile({uri, name}, directory, fileName) {
-  const [copy] = await keepLocalCopy({
-    files: [{uri, fileName}],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') {
-    throw new Error(`keepLocalCopy failed for ${fileName}: ${copy.copyError}`);
-  }
-  const path = `${directory}/${fileName}`;
-  await fs.mkdir(getAbsolutePath(directory));
-  await fs.moveFile(
-    decodeURIComponent(copy.localUri.replace('file://', '')),
-    getAbsolutePath(path),
-  );
-  return {name: name ?? fileName, path};
-}
-
-async function pickFiles(directory) {
+async function pickDocuments() {
   await waitForModalDismissal();
   // Any type is allowed, because providers disagree on a zip's MIME type.
   const documents = await catchCancellation(
     pick({allowMultiSelection: true}),
     [],
   );
-  return Promise.all(
-    documents.map((document, index) =>
-      copyPickedFile(document, directory, `${index}.zip`),
-    ),
+  return documents.map(({uri, name}) => ({uri, name: name ?? 'Untitled'}));
+}
+
+async function copyPicked({uri}, path) {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'picked.zip'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed for ${path}: ${copy.copyError}`);
+  }
+  await fs.mkdir(getAbsolutePath(path.slice(0, path.lastIndexOf('/'))));
+  await fs.moveFile(
+    decodeURIComponent(copy.localUri.replace('file://', '')),
+    getAbsolutePath(path),
   );
 }
 
@@ -101,7 +95,8 @@ const androidSharedArea = {
 };
 
 export const sharedFiles = {
-  pick: pickFiles,
+  pick: pickDocuments,
+  copyPicked,
   saveAs,
   ...Platform.select({ios: iosSharedArea, android: androidSharedArea}),
 };

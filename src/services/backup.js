@@ -3,12 +3,13 @@ export const BACKUP_SERVICES = {
   // other two.
   entitlements: ['getEdition', 'purchaseFull', 'restore'],
 
-  // Each file is `{name, path}`, with a path in the app's private storage.
-  // pick(directory) copies the user's choice there, and is [] if cancelled.
+  // pick() resolves to the documents, each with a `name`, that the user chose,
+  // and copyPicked(document, path) copies one into the app's private storage.
+  // Each of `files` is `{name, path}`, with a path in private storage.
   // publish(files) copies to the shared files area, and saveAs(files) opens the
   // system's Save sheet; both resolve to false if cancelled.
   // list() and remove(name) reach the published files that the app still can.
-  sharedFiles: ['pick', 'publish', 'saveAs', 'list', 'remove'],
+  sharedFiles: ['pick', 'copyPicked', 'publish', 'saveAs', 'list', 'remove'],
 
   // createServer is that of Node's net module. getLocalAddress() resolves to
   // the device's IPv4 address on its Wi-Fi network, or to null.

@@ -1,7 +1,7 @@
 import intersection from 'lodash/intersection';
 import union from 'lodash/union';
 import {flow, getSnapshot, types} from 'mobx-state-tree';
-import {exportArchive} from '../backup/export_archive';
+import {loadBackupModule} from '../backup/load_backup_module';
 import {createId} from '../utils/ids';
 import {ArchiveImport} from './models/ArchiveImport';
 import {BaseModel} from './models/BaseModel';
@@ -51,7 +51,8 @@ export const BackupStore = BaseModel.named('BackupStore')
       }),
 
       /** Writes an archive to private storage; end with discardArchive. */
-      createArchive(options) {
+      async createArchive(options) {
+        const {exportArchive} = await loadBackupModule();
         return exportArchive(self.services, {
           ...options,
           db: self.db,

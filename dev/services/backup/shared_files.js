@@ -26,15 +26,8 @@ async function downloadFiles(zipFiles) {
 }
 
 export const sharedFiles = {
-  async pick(directory) {
-    return Promise.all(
-      (await openFileChooser()).map(async (file, index) => {
-        const path = `${directory}/${index}.zip`;
-        await writeBlob(path, file);
-        return {name: file.name, path};
-      }),
-    );
-  },
+  pick: openFileChooser,
+  copyPicked: (file, path) => writeBlob(path, file),
 
   async publish(zipFiles) {
     for (const {name, path} of zipFiles) {

@@ -1,10 +1,12 @@
 import {reaction} from 'mobx';
-import {findFolderCopy} from '../../backup/recover_folder';
+import {scaleProgress} from '../../backup/progress';
 import {useStores} from '../hooks/use_stores';
 import {ImportModeSheet} from './import_mode_sheet';
 import {PasswordSheet} from './password_sheet';
 import {useBackupTask} from './use_backup_task';
 import {useImportModes} from './use_import_modes';
+
+const COPY_FRACTION = 0.7;
 
 /**
  * Returns `importArchive({modes, lockedFolder})`. `modes` are those to offer,
@@ -16,16 +18,24 @@ export function useArchiveImport() {
   const {runFlow, runWithProgress} = useBackupTask();
   const importModes = useImportModes();
 
-  async function pickArchive() {
+  async function pickDocuments() {
     const wasAppLocked = locks.is_app_locked;
-    const zipFiles = await archiveImport.pickZipFiles();
+    const documents = await archiveImport.pickDocuments();
     // A picker that stays open for long enough locks the app.
-    if (zipFiles.length === 0 || locks.is_app_locked !== wasAppLocked) {
-      return undefined;
-    }
-    return runWithProgress('Opening the backup', onProgress =>
-      archiveImport.openArchive(zipFiles, onProgress),
-    );
+    return locks.is_app_locked === wasAppLocked ? documents : [];
+  }
+
+  function openDocuments(documents) {
+    return runWithProgress('Opening the backup', async onProgress => {
+      const zipFiles = await archiveImport.copyDocuments(
+        documents,
+        scaleProgress(onProgress, 0, COPY_FRACTION),
+      );
+      return archiveImport.openArchive(
+        zipFiles,
+        scaleProgress(onProgress, COPY_FRACTION, 1),
+      );
+    });
   }
 
   function requestCipher(archive) {
@@ -37,7 +47,8 @@ export function useArchiveImport() {
 
   async function applyArchive(staged, {modes, lockedFolder}) {
     const folderCopy =
-      lockedFolder && findFolderCopy(staged.folders, lockedFolder);
+      lockedFolder &&
+      (await archiveImport.findFolderCopy(staged, lockedFolder));
     const {createdAt, summary} = staged;
     const mode = await sheets.open(ImportModeSheet, {
       createdAt,
@@ -69,17 +80,24 @@ export function useArchiveImport() {
     }
   }
 
-  return function importArchive(options) {
-    return runFlow('Nothing was imported', async () => {
-      try {
-        const archive = await pickArchive();
-        const cipher = archive && (await requestCipher(archive));
-        if (cipher) {
-          await checkAndApply(archive, cipher, options);
-        }
-      } finally {
-        await toasts.reportFailure(archiveImport.deleteTemporaryFiles());
+  async function importDocuments(documents, options) {
+    try {
+      const archive = await openDocuments(documents);
+      const cipher = archive && (await requestCipher(archive));
+      if (cipher) {
+        await checkAndApply(archive, cipher, options);
       }
-    });
+    } finally {
+      await toasts.reportFailure(archiveImport.deleteTemporaryFiles());
+    }
+  }
+
+  return async function importArchive(options) {
+    const documents = await pickDocuments().catch(toasts.showError);
+    if (documents?.length > 0) {
+      await runFlow('Nothing was imported', () =>
+        importDocuments(documents, options),
+      );
+    }
   };
 }

@@ -38,17 +38,17 @@ export const WifiShareScreen = observer(function WifiShareScreen() {
             <EmptyState
               icon={Wifi}
               title="Ready to download"
-              message="Type this address into a browser on the same Wi-Fi. It works until you leave this screen."
-            />
-            <Card>
-              <Text
-                variant="strong"
-                tone="accent"
-                selectable
-                style={styles.address}>
-                {share.server.url}
-              </Text>
-            </Card>
+              message="Type this address into a browser on the same Wi-Fi. It works until you leave this screen.">
+              <Card style={styles.addressCard}>
+                <Text
+                  variant="strong"
+                  tone="accent"
+                  selectable
+                  style={styles.address}>
+                  {share.server.url}
+                </Text>
+              </Card>
+            </EmptyState>
             <ArchiveParts
               archive={share.archive}
               downloadedNames={share.downloaded_names}
@@ -76,5 +76,6 @@ export const WifiShareScreen = observer(function WifiShareScreen() {
 });
 
 const styles = StyleSheet.create({
-  address: {paddingHorizontal: 8, paddingVertical: 20, textAlign: 'center'},
+  addressCard: {alignSelf: 'stretch', marginHorizontal: -20},
+  address: {paddingHorizontal: 8, paddingVertical: 14, textAlign: 'center'},
 });

@@ -1,14 +1,11 @@
 import union from 'lodash/union';
 import without from 'lodash/without';
-import {openCipher} from '../../backup/archive_cipher';
-import {openArchive} from '../../backup/archive_parts';
 import {deleteDisposableLibraries, withLibrary} from '../../backup/libraries';
-import {mergeLibrary} from '../../backup/merge_library';
-import {recoverFolder} from '../../backup/recover_folder';
-import {stageArchive} from '../../backup/stage_archive';
+import {loadBackupModule} from '../../backup/load_backup_module';
 import {APP_SCOPE} from '../../db/gate';
 import {setPasscode} from '../../db/passcodes';
 import {indexPendingNotes} from '../../db/search_index';
+import {createId} from '../../utils/ids';
 import {BaseModel} from './BaseModel';
 
 const PICKED_FILES_DIRECTORY = 'backup/import';
@@ -29,19 +26,36 @@ export const ArchiveImport = BaseModel.named('ArchiveImport').actions(self => {
   }
 
   return {
-    pickZipFiles() {
-      return self.root.locks.runSystemPrompt(() =>
-        self.services.sharedFiles.pick(PICKED_FILES_DIRECTORY),
-      );
+    pickDocuments() {
+      return self.root.locks.runSystemPrompt(self.services.sharedFiles.pick);
     },
 
-    openArchive: (zipFiles, onProgress) =>
-      openArchive(self.services.files, zipFiles, onProgress),
+    /** Resolves to the `{name, path}` of each document's private copy. */
+    async copyDocuments(documents, onProgress) {
+      const zipFiles = [];
+      for (const document of documents) {
+        const path = `${PICKED_FILES_DIRECTORY}/${createId()}.zip`;
+        await self.services.sharedFiles.copyPicked(document, path);
+        zipFiles.push({name: document.name, path});
+        onProgress(zipFiles.length / documents.length);
+      }
+      return zipFiles;
+    },
 
-    openCipher: (archive, password) =>
-      openCipher(self.services.crypto, archive.manifest, password),
+    async openArchive(zipFiles, onProgress) {
+      const {openArchive} = await loadBackupModule();
+      return openArchive(self.services.files, zipFiles, onProgress);
+    },
 
-    stageArchive: options => stageArchive(self.services, options),
+    async openCipher(archive, password) {
+      const {openCipher} = await loadBackupModule();
+      return openCipher(self.services.crypto, archive.manifest, password);
+    },
+
+    async stageArchive(options) {
+      const {stageArchive} = await loadBackupModule();
+      return stageArchive(self.services, options);
+    },
 
     async replaceLibrary(staged, {passcodes = new Map()} = {}) {
       const {backup, settings} = self.root;
@@ -55,6 +69,7 @@ export const ArchiveImport = BaseModel.named('ArchiveImport').actions(self => {
     },
 
     async mergeLibrary(staged, {passcodes = new Map(), onProgress} = {}) {
+      const {mergeLibrary} = await loadBackupModule();
       const {library, locks, toasts} = self.root;
       const newScopes = [...passcodes.keys()].filter(
         scope => !locks.hasPasscode(scope),
@@ -78,8 +93,15 @@ export const ArchiveImport = BaseModel.named('ArchiveImport').actions(self => {
       }
     },
 
-    recoverFolder: (staged, options) =>
-      addToCurrentLibrary(staged, recoverFolder, options),
+    async findFolderCopy(staged, lockedFolder) {
+      const {findFolderCopy} = await loadBackupModule();
+      return findFolderCopy(staged.folders, lockedFolder);
+    },
+
+    async recoverFolder(staged, options) {
+      const {recoverFolder} = await loadBackupModule();
+      return addToCurrentLibrary(staged, recoverFolder, options);
+    },
 
     /** Deletes whatever a finished, cancelled or interrupted import has left. */
     async deleteTemporaryFiles() {

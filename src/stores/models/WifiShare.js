@@ -1,7 +1,7 @@
 import union from 'lodash/union';
 import {reaction} from 'mobx';
 import {addDisposer, flow} from 'mobx-state-tree';
-import {getShareHost, startShareServer} from '../../backup/share_server';
+import {loadBackupModule} from '../../backup/load_backup_module';
 import {BaseModel} from './BaseModel';
 
 const WAKE_LOCK_TAG = 'wifi-share';
@@ -32,11 +32,15 @@ export const WifiShare = BaseModel.named('WifiShare')
       self.is_screen_open = isOpen;
     },
 
-    assertOnWifi: () => getShareHost(self.services.tcp),
+    async assertOnWifi() {
+      const {getShareHost} = await loadBackupModule();
+      await getShareHost(self.services.tcp);
+    },
 
     /** Takes ownership of `archive`, and deletes it when sharing stops. */
     start: flow(function* (archive) {
       try {
+        const {startShareServer} = yield loadBackupModule();
         self.server = yield startShareServer(self.services, {
           parts: archive.parts,
           onDownloaded: part => self.recordDownload(archive, part),

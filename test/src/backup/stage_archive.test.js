@@ -1,5 +1,5 @@
 import JSZip from 'jszip';
-import {openArchive} from '../../../src/backup/archive_parts';
+import {openArchive} from '../../../src/backup/open_archive';
 import {getNote} from '../../../src/db/note_records';
 import {UserError} from '../../../src/rules/user_error';
 import {

@@ -29,16 +29,10 @@ function createSharedFiles(files) {
     return true;
   }
 
-  async function pick(directory) {
-    const names = await files.list(SHARED_DIRECTORY);
-    for (const name of names) {
-      await copyFile(getSharedPath(name), `${directory}/${name}`);
-    }
-    return names.map(name => ({name, path: `${directory}/${name}`}));
-  }
-
   return {
-    pick,
+    pick: async () =>
+      (await files.list(SHARED_DIRECTORY)).map(name => ({name})),
+    copyPicked: ({name}, path) => copyFile(getSharedPath(name), path),
     publish,
     saveAs: publish,
     list: () => files.list(SHARED_DIRECTORY),
