@@ -11,8 +11,8 @@ import {NoteMeta} from '../notes/note_meta';
 import {NotePreview} from '../notes/note_preview';
 import {NoteTitle} from '../notes/note_title';
 import {NoteTouchable} from '../notes/note_touchable';
+import {RowBackdrop} from '../notes/row_backdrop';
 import {SwipeActions} from '../notes/swipe_actions';
-import {Backdrop} from '../style/backdrop';
 import {useNoteStyle} from '../style/use_item_style';
 
 /** `previousDate` is the diary date of the row above, whose labels are not repeated. */
@@ -49,7 +49,7 @@ export const DiaryRow = observer(function DiaryRow({
         </View>
         <Card style={styles.fill}>
           <SwipeActions note={note} onOpenMenu={onOpenMenu}>
-            <Backdrop background={noteStyle.background} />
+            <RowBackdrop background={noteStyle.background} />
             <NoteTouchable note={note} onOpenMenu={onOpenMenu}>
               <CoverImage note={note} style={styles.cover} />
               <View style={styles.body}>

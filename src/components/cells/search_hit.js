@@ -11,7 +11,7 @@ import {createThemedStyles} from '../hooks/use_theme';
 import {CardRow} from '../layout/card_row';
 import {NotePreview} from '../notes/note_preview';
 import {NoteTouchable} from '../notes/note_touchable';
-import {Backdrop} from '../style/backdrop';
+import {RowBackdrop} from '../notes/row_backdrop';
 import {IconBadge} from '../style/icon_badge';
 import {useNoteStyle} from '../style/use_item_style';
 
@@ -31,7 +31,7 @@ export const SearchHit = observer(function SearchHit({
   const tagText = note.tags.map(tag => ` · #${tag}`).join('');
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
-      <Backdrop background={background} />
+      <RowBackdrop background={background} />
       <NoteTouchable note={note} onOpenMenu={onOpenMenu} style={styles.row}>
         <IconBadge icon={noteStyle.icon} color={noteStyle.color} size={34} />
         <View style={styles.texts}>

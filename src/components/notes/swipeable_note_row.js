@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {isTodo} from '../../rules/note_types';
 import {GAP, MARGIN} from '../../theme/tokens';
-import {Backdrop} from '../style/backdrop';
 import {DoneCheckbox} from './done_checkbox';
 import {NoteTouchable} from './note_touchable';
+import {RowBackdrop} from './row_backdrop';
 import {SwipeActions} from './swipe_actions';
 
 /** The frame of a full-width note row: background, checkbox, tap and swipe. */
@@ -17,7 +17,7 @@ export function SwipeableNoteRow({
 }) {
   return (
     <SwipeActions note={note} onOpenMenu={onOpenMenu} style={styles.row}>
-      <Backdrop background={noteStyle.background} />
+      <RowBackdrop background={noteStyle.background} />
       <DoneCheckbox note={note} noteStyle={noteStyle} style={styles.checkbox} />
       <NoteTouchable
         note={note}

@@ -3,7 +3,12 @@ import {useContext, useLayoutEffect} from 'react';
 import {ScrollView, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {MARGIN, MAX_COLUMN_WIDTH, RADIUS} from '../../theme/tokens';
+import {
+  MARGIN,
+  MAX_COLUMN_WIDTH,
+  RADIUS,
+  RAISED_SHADOW,
+} from '../../theme/tokens';
 import {Text} from '../controls/text';
 import {useIsMotionEnabled} from '../hooks/use_is_motion_enabled';
 import {createThemedStyles} from '../hooks/use_theme';
@@ -45,7 +50,7 @@ export const Sheet = observer(function Sheet({
       animated={useIsMotionEnabled()}
       closeAnimationConfig={CLOSE_ANIMATION}
       headerAlwaysVisible
-      defaultOverlayOpacity={isDimmed ? 0.45 : 0.08}
+      defaultOverlayOpacity={isDimmed ? 0.45 : 0}
       backdropProps={BACKDROP_PROPS}
       containerStyle={[styles.container, {height, maxWidth}]}
       indicatorStyle={styles.indicator}
@@ -84,6 +89,7 @@ const useStyles = createThemedStyles(theme => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: theme.surface,
+    boxShadow: RAISED_SHADOW,
   },
   indicator: {width: 38, height: 5, marginTop: 8, backgroundColor: theme.line},
   header: {
