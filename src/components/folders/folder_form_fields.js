@@ -23,7 +23,7 @@ export const FolderFormFields = observer(function FolderFormFields({
   };
   const columnStyle = !isWide && styles.column;
   return (
-    <View style={[styles.container, !isWide && styles.row]}>
+    <View style={isWide ? styles.stack : styles.row}>
       <View accessible role="img" aria-label="Preview" style={columnStyle}>
         <FolderCard folder={draftFolder} />
       </View>
@@ -46,8 +46,9 @@ export const FolderFormFields = observer(function FolderFormFields({
 });
 
 const styles = StyleSheet.create({
-  container: {gap: GAP},
-  row: {flexDirection: 'row'},
+  // In landscape only the top of the column stays above the keyboard.
+  stack: {flexDirection: 'column-reverse', gap: GAP},
+  row: {flexDirection: 'row', gap: GAP},
   column: {flex: 1},
-  fields: {justifyContent: 'flex-end', gap: 8},
+  fields: {minWidth: 162, justifyContent: 'flex-end', gap: 8},
 });

@@ -7,8 +7,10 @@ import {
 } from '../../theme/item_style';
 import {Button} from '../controls/button';
 import {useWindowLayout} from '../hooks/use_window_layout';
+import {Card} from '../layout/card';
 import {Sheet} from '../sheets/sheet';
 import {StylePicker} from './picker/style_picker';
+import {StyleSample} from './style_sample';
 import {useNoteStyle} from './use_item_style';
 
 /**
@@ -19,7 +21,10 @@ export const NoteStyleSheet = observer(function NoteStyleSheet({
   note: initialNote,
   onChange,
 }) {
-  const {isShort} = useWindowLayout();
+  const {isShort, isWide} = useWindowLayout();
+  // On a phone in landscape the sheet covers the note, so it shows a sample.
+  const coversNote = isShort && isWide;
+  const partialHeight = isShort ? '62%' : '53%';
   const [note, setNote] = useState(initialNote);
   const noteStyle = useNoteStyle(note);
 
@@ -31,7 +36,7 @@ export const NoteStyleSheet = observer(function NoteStyleSheet({
   return (
     <Sheet
       title="Note style"
-      height={isShort ? '70%' : '53%'}
+      height={coversNote ? '90%' : partialHeight}
       isDimmed={false}
       isScrollable={false}
       trailing={
@@ -45,6 +50,13 @@ export const NoteStyleSheet = observer(function NoteStyleSheet({
       <StylePicker
         fields={STYLE_FIELDS}
         itemStyle={noteStyle}
+        preview={
+          coversNote && (
+            <Card>
+              <StyleSample itemStyle={noteStyle} showsIcon />
+            </Card>
+          )
+        }
         onChange={applyChanges}
       />
     </Sheet>

@@ -36,9 +36,9 @@ export function expectFill(locator, hex) {
   return expect.poll(readFills).toContain(toCssColor(hex));
 }
 
-/** Lists the font families that the page has fetched and decoded. */
-export function listLoadedFonts(page) {
-  return page.evaluate(() =>
+/** Lists the font families that are loaded in the document of a Page or Locator. */
+export function listLoadedFonts(scope) {
+  return scope.evaluate(() =>
     [...document.fonts]
       .filter(face => face.status === 'loaded')
       .map(face => face.family),

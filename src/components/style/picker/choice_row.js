@@ -35,7 +35,7 @@ export function ChoiceRow({title, choices, columnCount, renderChoice}) {
 }
 
 const styles = StyleSheet.create({
-  title: {paddingTop: 10},
+  title: {paddingTop: 10, paddingBottom: 3},
   row: {flexDirection: 'row', gap: CHOICE_GAP, paddingVertical: CHOICE_GAP / 2},
   cell: {flex: 1},
 });
