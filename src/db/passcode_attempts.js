@@ -16,7 +16,7 @@ function getCountdown(db) {
   if (!countdownsByDatabase.has(db)) {
     countdownsByDatabase.set(db, {
       enqueue: pLimit(1),
-      storedAt: globalThis.performance.now(),
+      storedAt: performance.now(),
     });
   }
   return countdownsByDatabase.get(db);
@@ -30,7 +30,7 @@ function updateAttempts(db, getChanges) {
   const countdown = getCountdown(db);
   return countdown.enqueue(async () => {
     const stored = (await getMetadata(db, ATTEMPTS_KEY)) ?? {};
-    const now = globalThis.performance.now();
+    const now = performance.now();
     const current = mapValues(stored, attempts =>
       subtractElapsed(attempts, (now - countdown.storedAt) / 1000),
     );

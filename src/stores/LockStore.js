@@ -10,6 +10,10 @@ import {AutoLock} from './models/AutoLock';
 import {BaseModel} from './models/BaseModel';
 import {BiometricUnlock} from './models/BiometricUnlock';
 
+// Reveals no content. It makes leaving the app a lock, which closes any sheet
+// that a confirmed passcode authorized.
+const CONFIRMATION_SCOPE = 'confirmation';
+
 /** Opens and closes lock scopes. A scope is APP_SCOPE or a folder id. */
 export const LockStore = BaseModel.named('LockStore')
   .props({
@@ -18,8 +22,6 @@ export const LockStore = BaseModel.named('LockStore')
   })
   .volatile(() => ({
     has_app_passcode: false,
-    // True if an open sheet may have been authorized by a passcode.
-    has_confirmed_passcode: false,
     is_advice_pending: false,
     focused_folder_id: null,
     // Increases each time the user leaves the app.
@@ -116,29 +118,25 @@ export const LockStore = BaseModel.named('LockStore')
 
       hashPasscode: passcode => hashPasscode(self.services, self.db, passcode),
 
-      /** Checks a passcode without unlocking its scope. */
-      confirmPasscode: flow(function* (scope, passcode, db = self.db) {
-        const isConfirmed = yield self.verifyInSession(() =>
-          verifyPasscode(self.services, db, scope, passcode),
-        );
-        self.has_confirmed_passcode ||= isConfirmed;
-        return isConfirmed;
-      }),
-
-      /** A check that outlasts its session or its library counts as failed. */
-      async verifyInSession(verify) {
-        const {db, session_id: sessionId} = self;
-        const isVerified = await verify();
-        return isVerified && sessionId === self.session_id && db === self.db;
-      },
-
-      /** Unlocks `scope` if `verify` resolves to true, and resolves to that. */
+      /**
+       * Opens `scope` and resolves to true if `verify` does. A check that
+       * outlasts its session or its library counts as failed.
+       */
       async unlockIfVerified(scope, verify) {
-        const isVerified = await self.verifyInSession(verify);
+        const {db, session_id: sessionId} = self;
+        const isVerified =
+          (await verify()) && sessionId === self.session_id && db === self.db;
         if (isVerified) {
           await openScope(scope);
         }
         return isVerified;
+      },
+
+      /** Checks the passcode of `scope` without unlocking it. */
+      confirmPasscode(scope, passcode, db = self.db) {
+        return self.unlockIfVerified(CONFIRMATION_SCOPE, () =>
+          verifyPasscode(self.services, db, scope, passcode),
+        );
       },
 
       unlockScope(scope, passcode) {
@@ -155,13 +153,8 @@ export const LockStore = BaseModel.named('LockStore')
       /** Locks everything. With nothing to lock, it changes nothing on screen. */
       async endSession() {
         const scopes = self.root.library.unlocked_scopes;
-        const needsLock =
-          scopes.length > 0 ||
-          self.has_confirmed_passcode ||
-          self.is_memo_protected;
         self.session_id += 1;
-        self.has_confirmed_passcode = false;
-        if (needsLock) {
+        if (scopes.length > 0 || self.is_memo_protected) {
           await self.lockScopes(scopes);
         }
       },

@@ -4,7 +4,10 @@ const GATE_VIEW_PATTERN =
   /\b(visible_notes|unlocked_notes|visible_tags|NOT IN (locked|hidden)_folders)\b/;
 // A subquery on the alias `note` inherits the gate of the outer query.
 const CORRELATION_PATTERN = /\bnote\.\w+/;
-const READ_PATTERN = /\b(?:FROM|JOIN)\s+(\w+|\$\{)/g;
+// A table after FROM or JOIN, or at the start of a fragment of a FROM clause.
+const TABLE_PATTERN =
+  /(?<=\b(?:FROM|JOIN)\s+)\w+|(?<=^.)\w+(?=\s+(?:AS|CROSS|JOIN|LEFT|WHERE)\b)/g;
+const VARIABLE_TABLE_PATTERN = /\b(FROM|JOIN)\s+\$\{\w*table/i;
 const WRITE_PATTERN = /^.\s*(CREATE|DELETE|INSERT|REPLACE|UPDATE)\b/;
 const EXEMPTION_PATTERN = /bypass(es)? the gate/i;
 
@@ -22,13 +25,14 @@ function isUngatedRead(sql, contentTables) {
   if (WRITE_PATTERN.test(sql) && !sql.includes('RETURNING')) {
     return false;
   }
-  const tables = [...sql.matchAll(READ_PATTERN)].map(match => match[1]);
-  const isGated = GATE_VIEW_PATTERN.test(sql) || CORRELATION_PATTERN.test(sql);
-  // An interpolated name could be any table.
-  const forbiddenTables = isGated
-    ? ['notes', 'tags']
-    : [...contentTables, '${'];
-  return tables.some(table => forbiddenTables.includes(table));
+  const tables = sql.match(TABLE_PATTERN) ?? [];
+  if (GATE_VIEW_PATTERN.test(sql) || CORRELATION_PATTERN.test(sql)) {
+    return tables.includes('notes') || tables.includes('tags');
+  }
+  return (
+    VARIABLE_TABLE_PATTERN.test(sql) ||
+    tables.some(table => contentTables.includes(table))
+  );
 }
 
 function getDeclarationName(statement) {

@@ -19,17 +19,13 @@ export const FolderGate = observer(function FolderGate({folderId, children}) {
     }
   }, [folderId, hasFocus, locks]);
 
-  if (locks.is_app_locked) {
-    return null;
+  if (!locks.is_app_locked && !locks.isLocked(folderId)) {
+    return children;
   }
-  return locks.isLocked(folderId) ? (
-    <UnlockPad
-      key={folderId}
-      scope={folderId}
-      leading={<BackButton />}
-      hasFocus={hasFocus}
-    />
-  ) : (
-    children
+  // A keypad beneath another screen would show an outdated count of tries.
+  return (
+    hasFocus && (
+      <UnlockPad key={folderId} scope={folderId} leading={<BackButton />} />
+    )
   );
 });

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import Delete from 'lucide-react-native/icons/delete';
 import {View} from 'react-native';
 import {IconButton} from '../controls/icon_button';
@@ -6,11 +7,20 @@ import {Touchable} from '../controls/touchable';
 import {createThemedStyles} from '../hooks/use_theme';
 
 const DIGIT_ROWS = ['123', '456', '789'];
+const MIN_KEY_SIZE = 48;
+const MAX_KEY_SIZE = 76;
+const ROW_GAP_RATIO = 0.2;
+const HEIGHT_IN_KEYS = 4 + 3 * ROW_GAP_RATIO;
 const MAX_FONT_SCALE = 1.4;
 
 /** `extraKey` is an optional `{label, icon, onPress}` to the left of zero. */
-export function Keypad({keySize, extraKey, disabled, onDigit, onDelete}) {
+export function Keypad({maxHeight, extraKey, disabled, onDigit, onDelete}) {
   const styles = useStyles();
+  const keySize = clamp(
+    Math.floor(maxHeight / HEIGHT_IN_KEYS),
+    MIN_KEY_SIZE,
+    MAX_KEY_SIZE,
+  );
   const size = {width: keySize, height: keySize, borderRadius: keySize / 2};
   const rowStyle = [styles.row, {gap: keySize / 3}];
   const iconKeyProps = {size: 26, style: size, disabled};
@@ -29,7 +39,7 @@ export function Keypad({keySize, extraKey, disabled, onDigit, onDelete}) {
   );
 
   return (
-    <View style={{gap: keySize / 5}}>
+    <View style={{gap: keySize * ROW_GAP_RATIO}}>
       {DIGIT_ROWS.map(digits => (
         <View key={digits} style={rowStyle}>
           {[...digits].map(renderDigit)}

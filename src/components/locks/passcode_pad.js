@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp';
 import {observer} from 'mobx-react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,8 +13,8 @@ import {PasscodeStatus} from './passcode_status';
 import {usePadStyle} from './use_pad_style';
 import {usePasscodeEntry} from './use_passcode_entry';
 
-const MIN_KEY_SIZE = 52;
-const MAX_KEY_SIZE = 76;
+// The height that the keypad leaves for the prompt, the buttons and margins.
+const RESERVED_HEIGHT = {portrait: 330, landscape: 64};
 
 /**
  * A full-screen keypad in the style of `folder`, or of the app without one.
@@ -39,7 +38,8 @@ export const PasscodePad = observer(function PasscodePad({
   const height = useWindowDimensions().height - top - bottom;
   const entry = usePasscodeEntry({hasFocus: hasFocus && !disabled, onSubmit});
   const badgeSize = isShort ? 44 : 64;
-  const keySize = Math.round(height / (isLandscape ? 5.6 : 10));
+  const reservedHeight =
+    RESERVED_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
   const actions = <View style={styles.actions}>{children}</View>;
 
   return (
@@ -82,7 +82,7 @@ export const PasscodePad = observer(function PasscodePad({
           {isLandscape && actions}
         </View>
         <Keypad
-          keySize={clamp(keySize, MIN_KEY_SIZE, MAX_KEY_SIZE)}
+          maxHeight={height - reservedHeight}
           extraKey={extraKey}
           disabled={disabled}
           onDigit={entry.appendDigit}

@@ -9,7 +9,6 @@ import {usePadStyle} from './use_pad_style';
 export const UnlockPad = observer(function UnlockPad({
   scope,
   leading,
-  hasFocus = true,
   children,
 }) {
   const {folders, locks, sheets} = useStores();
@@ -27,7 +26,7 @@ export const UnlockPad = observer(function UnlockPad({
       folder={folder}
       leading={leading}
       extraKey={biometricKey}
-      hasFocus={hasFocus && sheets.stack.length === 0}
+      hasFocus={sheets.stack.length === 0}
       onSubmit={passcode => locks.unlockScope(scope, passcode)}>
       <ForgotPasscodeButton scope={scope} color={palette.shade} />
       {children}

@@ -12,7 +12,7 @@ const PROMPT_TIMEOUT_MS = 2 * 60 * 1000;
 function hasExpired({wallStart, monotonicStart}) {
   return (
     Math.abs(Date.now() - wallStart) > PROMPT_TIMEOUT_MS ||
-    globalThis.performance.now() - monotonicStart > PROMPT_TIMEOUT_MS
+    performance.now() - monotonicStart > PROMPT_TIMEOUT_MS
   );
 }
 
@@ -93,7 +93,7 @@ export const AutoLock = BaseModel.named('AutoLock')
       async runSystemPrompt(task) {
         const prompt = {
           wallStart: Date.now(),
-          monotonicStart: globalThis.performance.now(),
+          monotonicStart: performance.now(),
           timer: setTimeout(endSession, PROMPT_TIMEOUT_MS),
         };
         openPrompts.add(prompt);

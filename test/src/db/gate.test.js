@@ -12,7 +12,14 @@ import {createTestFolder, openTestDatabase} from '../../support/test_database';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../../src');
 // Every other table, including any that is added later, counts as content.
-const PUBLIC_TABLES = ['folders', 'metadata', 'orphan_candidates'];
+const PUBLIC_TABLES = [
+  'folders',
+  'metadata',
+  'orphan_candidates',
+  'sync_accounts',
+  'sync_folders',
+  'sync_links',
+];
 
 async function listContentTables() {
   const {db} = await openTestDatabase();
@@ -79,6 +86,7 @@ test.each([
   'SELECT notes.title FROM visible_notes JOIN notes',
   'SELECT * FROM folders JOIN tags ON folderId = id',
   'SELECT * FROM ${tableName}',
+  'notes AS note WHERE note.done = 0',
   'DELETE FROM notes RETURNING title',
 ])('the audit reports %s', async sql => {
   const source = `export const readRows = db => db.query(\`${sql}\`);`;

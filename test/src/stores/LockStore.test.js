@@ -124,6 +124,14 @@ describe('locking', () => {
     expect(store.sheets.stack).toEqual([]);
   });
 
+  test('after a confirmation, increments lock_revision', async () => {
+    const {store, locks, folderId} = await startLockedStore();
+    await locks.confirmPasscode(folderId, PASSCODE);
+    const previousRevision = store.library.lock_revision;
+    leaveAndReturn(store);
+    expect(store.library.lock_revision).toBeGreaterThan(previousRevision);
+  });
+
   test('with nothing to lock, leaving disturbs nothing', async () => {
     const {store} = await startLockedStore();
     store.sheets.open(TestSheet);

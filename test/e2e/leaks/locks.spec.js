@@ -1,0 +1,164 @@
+import {
+  chooseMenuItem,
+  getEditor,
+  getTitle,
+  openNote,
+  startNote,
+} from '../support/editor';
+import {
+  expect,
+  getButton,
+  getFolderCard,
+  openApp,
+  openTab,
+  seedFolder,
+  test,
+} from '../support/fixtures';
+import {longPress} from '../support/lists';
+import {
+  enterPasscode,
+  expectNoLeak,
+  findLeaks,
+  leaveAndReturn,
+  PASSCODE,
+  SECRET_WORD,
+  seedLockedFolder,
+  seedPasscode,
+} from '../support/locks';
+
+async function openSecretNote(page) {
+  await getFolderCard(page, 'Diary').click();
+  await enterPasscode(page);
+  await openNote(page, `Title ${SECRET_WORD}`);
+  await expect(getTitle(page)).toContainText(SECRET_WORD);
+}
+
+/** Presses each button in turn and checks what it opened. */
+async function checkButtons(page, names) {
+  for (const name of names) {
+    await getButton(page, name).last().click();
+    await expectNoLeak(page);
+  }
+}
+
+async function dismissSheet(page, title) {
+  await page
+    .getByRole('dialog')
+    .getByRole('heading', {name: title, exact: true})
+    .waitFor();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test.beforeEach(({page}) => openApp(page));
+
+test('the leak check finds the word while the folder is unlocked', async ({
+  page,
+}) => {
+  await seedLockedFolder(page);
+  await openSecretNote(page);
+  await page.evaluate(word => console.info(word), SECRET_WORD);
+  expect(await findLeaks(page)).toEqual(
+    expect.arrayContaining([
+      'page',
+      'frame',
+      'console',
+      expect.stringMatching(/^store\.editor\./),
+      expect.stringMatching(/^store\.folder_notes\./),
+    ]),
+  );
+});
+
+test('no screen or sheet keeps the content that it showed before a lock', async ({
+  page,
+}) => {
+  const dueAt = await page.evaluate(() => window.tuckleaf.store.app.today);
+  await seedFolder(page, {name: 'Work'}, [
+    {type: 'todo', title: 'Call', dueAt},
+  ]);
+  await seedLockedFolder(page, [
+    {title: `Deleted ${SECRET_WORD}`, deleted: true, deletedAt: Date.now()},
+  ]);
+  const secretText = page.getByRole('button', {name: SECRET_WORD}).first();
+
+  await test.step('load the content into every tab', async () => {
+    await openSecretNote(page);
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Lock now').waitFor();
+    await getButton(page, 'Back').click();
+    await getButton(page, /^Today/).click();
+    await expect(secretText).toBeVisible();
+    await openTab(page, 'Calendar');
+    await expect(secretText).toBeVisible();
+    await openTab(page, 'Search');
+    await page.getByLabel('Search notes').fill(SECRET_WORD);
+    await expect(secretText).toBeVisible();
+    await openTab(page, 'Settings');
+    await getButton(page, /^Trash/).click();
+    await expect(secretText).toBeVisible();
+  });
+
+  await leaveAndReturn(page);
+  await expectNoLeak(page);
+
+  await test.step('Trash and Settings', async () => {
+    await checkButtons(page, ['Unlock', 'Cancel', 'Back']);
+    for (const name of [/^Appearance/, /^Credits/]) {
+      await checkButtons(page, [name, 'Back']);
+    }
+  });
+
+  await test.step('Search and Calendar', async () => {
+    await openTab(page, 'Search');
+    await page.getByLabel('Search notes').fill(SECRET_WORD.slice(0, 4));
+    await checkButtons(page, ['Unlock', 'Cancel']);
+    await openTab(page, 'Calendar');
+    await checkButtons(page, ['Unlock', 'Cancel']);
+  });
+
+  await test.step('Today, Home and its sheets', async () => {
+    await openTab(page, 'Home');
+    await checkButtons(page, ['Unlock', 'Cancel', 'Back', /^Diary, /, 'Back']);
+    await longPress(getFolderCard(page, 'Diary'));
+    await checkButtons(page, ['Edit folder', ...PASSCODE]);
+    await page.getByLabel('Name').waitFor();
+    await checkButtons(page, ['Cancel', 'Quick Memo', /^Folder:/]);
+    await page.getByRole('radio', {name: 'Diary'}).click();
+    await checkButtons(page, ['Done']);
+  });
+
+  await test.step('a note of another folder and its sheets', async () => {
+    await getFolderCard(page, 'Work').click();
+    await openNote(page, 'Call');
+    await checkButtons(page, ['More', 'Earlier versions']);
+    await dismissSheet(page, 'Earlier versions');
+    await checkButtons(page, ['Details', /^Tags/]);
+  });
+});
+
+test('a lock removes an open sheet of earlier versions', async ({page}) => {
+  await seedLockedFolder(page);
+  await openSecretNote(page);
+  await chooseMenuItem(page, 'Earlier versions');
+  await page.getByText(`Earlier title ${SECRET_WORD}`).waitFor();
+  await leaveAndReturn(page);
+  await expectNoLeak(page);
+});
+
+test('both locks empty a new note, and unlocking returns to its last words', async ({
+  page,
+}) => {
+  await seedLockedFolder(page);
+  await seedPasscode(page, 'app', '9073');
+  await getFolderCard(page, 'Diary').click();
+  await enterPasscode(page);
+  await startNote(page);
+  await page.keyboard.type(`Last ${SECRET_WORD}`);
+  await leaveAndReturn(page);
+  await expectNoLeak(page);
+  await enterPasscode(page, '9073');
+  await page.getByText('Enter this folder’s passcode').waitFor();
+  await expectNoLeak(page);
+  await enterPasscode(page);
+  await expect(getEditor(page)).toContainText(`Last ${SECRET_WORD}`);
+});
