@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
-import {useContext, useLayoutEffect} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useContext, useLayoutEffect, useReducer} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
@@ -41,6 +41,10 @@ export const Sheet = observer(function Sheet({
   const {index, actionSheetRef, remove} = useContext(SheetContext);
   const maxWidth = Math.min(contentWidth, MAX_COLUMN_WIDTH);
 
+  // ActionSheet repositions only when its content is laid out, so a change of
+  // the window's size also changes the content's height by one point.
+  const [spacerHeight, toggleSpacer] = useReducer(current => 1 - current, 0);
+
   useLayoutEffect(() => actionSheetRef.current.show(), [actionSheetRef]);
 
   return (
@@ -54,10 +58,14 @@ export const Sheet = observer(function Sheet({
       backdropProps={BACKDROP_PROPS}
       containerStyle={[styles.container, {height, maxWidth}]}
       indicatorStyle={styles.indicator}
-      ExtraOverlayComponent={<SheetLayer index={index + 1} />}
+      ExtraOverlayComponent={
+        <View style={styles.upperLayer} onLayout={toggleSpacer}>
+          <SheetLayer index={index + 1} />
+        </View>
+      }
       onRequestClose={onRequestClose}
       onClose={remove}>
-      <View style={styles.header}>
+      <View style={[styles.header, {marginTop: spacerHeight}]}>
         {leading}
         <Text
           variant="title"
@@ -91,6 +99,7 @@ const useStyles = createThemedStyles(theme => ({
     backgroundColor: theme.surface,
     boxShadow: RAISED_SHADOW,
   },
+  upperLayer: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
   indicator: {width: 38, height: 5, marginTop: 8, backgroundColor: theme.line},
   header: {
     minHeight: 48,
