@@ -5,6 +5,12 @@ import {createTcpRelayPlugin} from './dev/vite/tcp_relay_plugin.mjs';
 // `.web.js` is for the libraries' own files; the app has none.
 const extensions = ['.web.js', '.web.mjs', '.mjs', '.js', '.json'];
 
+const checks = {
+  moduleLevelDirective: false,
+  bundlerTimings: false,
+  ineffectiveDynamicImport: false,
+};
+
 export default defineConfig(({mode}) => {
   const define = {
     __DEV__: String(mode !== 'production'),
@@ -37,7 +43,7 @@ export default defineConfig(({mode}) => {
         transform: {define},
       },
     },
-    worker: {format: 'es'},
+    worker: {format: 'es', rolldownOptions: {checks}},
     build: {
       outDir: '../build/preview',
       emptyOutDir: true,
@@ -45,11 +51,7 @@ export default defineConfig(({mode}) => {
       chunkSizeWarningLimit: 4000,
       rolldownOptions: {
         moduleTypes: {'.js': 'jsx'},
-        checks: {
-          moduleLevelDirective: false,
-          pluginTimings: false,
-          ineffectiveDynamicImport: false,
-        },
+        checks,
       },
     },
   };

@@ -4,14 +4,14 @@ function buildQuery(name, value) {
   return value ? `?${new URLSearchParams({[name]: value})}` : '';
 }
 
-/** `onSessionEnd` is awaited when the server no longer accepts `token`. */
+/** `onSessionEnd(error)` is awaited when the server no longer accepts `token`. */
 export function createApiClient(backend, {token, onSessionEnd} = {}) {
   async function send(method, path, body) {
     try {
       return await sendRequest(backend, {method, path, body, token});
     } catch (error) {
       if (error.code === 'invalid_session') {
-        await onSessionEnd();
+        await onSessionEnd(error);
       }
       throw error;
     }

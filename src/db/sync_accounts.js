@@ -1,6 +1,9 @@
 import {createId} from '../utils/ids';
 
-/** Returns the connected account with its picked `folderIds`, or null. */
+/**
+ * Returns the connected account with its picked `folderIds`, or null.
+ * Bypasses the gate: `lastResult` holds only counts.
+ */
 export async function getSyncAccount(db, userId, target) {
   const row = await db.queryFirst(
     `SELECT *,

@@ -2,7 +2,7 @@
 // folders, of which only the first maxNoteCount that were linked can sync.
 import {parseRecordRow, RECORD_COLUMNS} from './note_records';
 
-const MAX_LISTED_PROBLEMS = 50;
+const MAX_LISTED_PROBLEMS = 20;
 
 const IS_PICKED =
   'note.folderId IN (SELECT folderId FROM sync_folders WHERE target = ?)';
@@ -25,6 +25,7 @@ const toScopeParameters = ({target, maxNoteCount}) => [
   target,
 ];
 
+/** Bypasses the gate: a locked note's link still counts towards the limit. */
 async function countFreeLinks(db, {target, maxNoteCount}) {
   const {linkCount} = await db.queryFirst(
     'SELECT count(*) AS linkCount FROM sync_links WHERE target = ?',
@@ -87,7 +88,8 @@ export async function countSyncNotes(db, scope) {
 /** Lists the notes whose last sync was an error or a conflict, newest first. */
 export function listSyncProblems(db, scope) {
   return db.query(
-    `SELECT note.id, note.title, note.preview, note.type, link.state, link.failure
+    `SELECT note.id, note.title, note.preview, note.type, link.state, link.failure,
+       count(*) OVER () AS totalCount
      FROM ${SCOPED_NOTES} AND link.state IN ('error', 'conflict')
      ORDER BY link.attemptedAt DESC LIMIT ${MAX_LISTED_PROBLEMS}`,
     toScopeParameters(scope),

@@ -56,6 +56,10 @@ describe('ENML', () => {
     assert.equal(convertToEnml(IMAGE + IMAGE).resources.length, 1);
   });
 
+  test('extreme nesting is refused', () => {
+    assert.throws(() => convertToEnml('<b>'.repeat(1e6)), {code: 'rejected'});
+  });
+
   test('any HTML converts to valid ENML', () => {
     const fragment = fc.oneof(
       fc.constantFrom(

@@ -25,8 +25,7 @@ export const AccountStore = BaseModel.named('AccountStore')
       const {session} = self;
       return createApiClient(self.services.backend, {
         token: session?.token,
-        // A late reply to an earlier session must not end the current one.
-        onSessionEnd: () => session === self.session && self.clearSession(),
+        onSessionEnd: error => self.handleSessionEnd(session, error),
       });
     },
   }))
@@ -68,6 +67,14 @@ export const AccountStore = BaseModel.named('AccountStore')
       async clearSession() {
         await self.services.keychain.removeSecret(SESSION_SECRET_NAME);
         self.setSession(null);
+      },
+
+      /** A late reply to an earlier session must not end the current one. */
+      async handleSessionEnd(session, error) {
+        if (session === self.session) {
+          await self.clearSession();
+          self.root.toasts.showError(error);
+        }
       },
 
       async signUp(credentials) {

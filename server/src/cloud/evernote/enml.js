@@ -1,6 +1,9 @@
 import {createHash} from 'node:crypto';
 import {escapeUTF8} from 'entities';
-import {ElementType, parseDocument} from 'htmlparser2';
+import {ElementType, parseDocument, Parser} from 'htmlparser2';
+import {CloudError} from '../cloud_error.js';
+
+const MAX_DEPTH = 200;
 
 const PROLOGUE =
   '<?xml version="1.0" encoding="UTF-8"?>' +
@@ -92,8 +95,25 @@ function renderNode(node, resourcesByHash) {
   return content ? `<${startTag}>${content}</${name}>` : `<${startTag}/>`;
 }
 
+/** Stops early, because parsing time is quadratic in the nesting depth. */
+function assertDepth(html) {
+  let depth = 0;
+  new Parser({
+    onopentagname() {
+      depth += 1;
+      if (depth > MAX_DEPTH) {
+        throw new CloudError('rejected', `html nests over ${MAX_DEPTH} deep`);
+      }
+    },
+    onclosetag() {
+      depth -= 1;
+    },
+  }).end(html);
+}
+
 /** Converts HTML with data: images to a note's `{content, resources}`. */
 export function convertToEnml(html) {
+  assertDepth(html);
   const resourcesByHash = new Map();
   const body = renderChildren(parseDocument(html), resourcesByHash);
   return {
