@@ -7,6 +7,8 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
   'PRAGMA temp_store = MEMORY',
+  // Building a temporary index reads the whole table on each query.
+  'PRAGMA automatic_index = OFF',
 ];
 
 /** Booleans bind as 0 or 1, and arrays as JSON for use with json_each. */
