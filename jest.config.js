@@ -8,11 +8,32 @@ const ESM_PACKAGES = [
   'htmlparser2',
 ];
 
+// Regular expressions for the packages that only Metro can load as published.
+const METRO_PACKAGES = [
+  '(@[^/]+/)?[^/]*react-native[^/]*',
+  '@?expo[^/]*',
+  '@(native-html|op-engineering|react-navigation|shopify)',
+  'character-entities[^/]*',
+  'mobx[^/]*',
+  'reanimated-color-picker',
+  'standard-navigation',
+  'stringify-entities',
+];
+
+const buildIgnorePattern = transformedPackages =>
+  `/node_modules/(?!(.*/node_modules/)?(${transformedPackages.join('|')})/)`;
+
+// Jest 29 cannot resolve this package's nested export patterns.
+const moduleNameMapper = {
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+};
+
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  testMatch: ['<rootDir>/test/src/**/*.test.js'],
+  testMatch: ['<rootDir>/test/{native,src}/**/*.test.js'],
+  moduleNameMapper,
   transform: {
     '\\.m?js$': [
       'babel-jest',
@@ -27,11 +48,38 @@ const nodeProject = {
       },
     ],
   },
-  // Jest 29 cannot resolve this package's nested export patterns.
-  moduleNameMapper: {'^chrono-node/en$': require.resolve('chrono-node/en')},
-  transformIgnorePatterns: [
-    `/node_modules/(?!(.*/node_modules/)?(${ESM_PACKAGES.join('|')})/)`,
-  ],
+  transformIgnorePatterns: [buildIgnorePattern(ESM_PACKAGES)],
 };
 
-module.exports = {projects: [nodeProject], testTimeout: 30000};
+// jest-expo adds the mocks of Expo's native modules to React Native's preset.
+const createPhoneProject = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/phone', '<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['<rootDir>/test/phone/**/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/native_modules.js'],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: {name: 'metro', bundler: 'jest', engine: 'hermes', platform},
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    buildIgnorePattern([...ESM_PACKAGES, ...METRO_PACKAGES]),
+  ],
+});
+
+module.exports = {
+  projects: [nodeProject, ...['android', 'ios'].map(createPhoneProject)],
+  maxWorkers: '100%',
+  testTimeout: 30000,
+};
