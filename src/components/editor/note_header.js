@@ -9,11 +9,13 @@ import {BackButton} from '../header/back_button';
 import {HeaderBar} from '../header/header_bar';
 import {useStores} from '../hooks/use_stores';
 import {useWindowLayout} from '../hooks/use_window_layout';
+import {IconBadge} from '../style/icon_badge';
 import {NoteActions} from './note_actions';
 import {NoteMenuButton} from './note_menu_button';
 import {SaveStatus} from './save_status';
 
-export const NoteHeader = observer(function NoteHeader({session, background}) {
+export const NoteHeader = observer(function NoteHeader({session, noteStyle}) {
+  const {background, color, icon} = noteStyle;
   const {commands} = useStores().editor;
   const {isShort} = useWindowLayout();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -44,6 +46,7 @@ export const NoteHeader = observer(function NoteHeader({session, background}) {
         barStyle={background.isDark ? 'light-content' : 'dark-content'}
       />
       <BackButton color={background.ink} />
+      <IconBadge icon={icon} color={color} size={26} />
       <SaveStatus session={session} color={background.mutedInk} />
       <NoteActions session={session} color={background.ink} />
       <NoteMenuButton session={session} color={background.ink} />

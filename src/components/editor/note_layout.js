@@ -27,7 +27,7 @@ export const NoteLayout = observer(function NoteLayout() {
         backdrop={session && <BackdropFill background={noteStyle.background} />}
         header={
           session ? (
-            <NoteHeader session={session} background={noteStyle.background} />
+            <NoteHeader session={session} noteStyle={noteStyle} />
           ) : (
             <NoteUnavailable />
           )

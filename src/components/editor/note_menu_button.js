@@ -7,6 +7,7 @@ import ListRestart from 'lucide-react-native/icons/list-restart';
 import ListX from 'lucide-react-native/icons/list-x';
 import Printer from 'lucide-react-native/icons/printer';
 import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import WholeWord from 'lucide-react-native/icons/whole-word';
 import {observer} from 'mobx-react';
@@ -63,6 +64,7 @@ export const NoteMenuButton = observer(function NoteMenuButton({
           onPress: actions.showVersions,
         },
         {label: 'Word count', icon: WholeWord, onPress: actions.showWordCount},
+        {label: 'Share', icon: Share, onPress: actions.shareNote},
         {label: 'Print', icon: Printer, onPress: actions.printNote},
         {label: 'Move', icon: FolderInput, onPress: actions.moveNote},
         {

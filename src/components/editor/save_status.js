@@ -48,4 +48,4 @@ export const SaveStatus = observer(function SaveStatus({session, color}) {
   );
 });
 
-const styles = StyleSheet.create({label: {flex: 1}});
+const styles = StyleSheet.create({label: {flex: 1, paddingLeft: 8}});

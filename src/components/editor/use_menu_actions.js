@@ -3,6 +3,7 @@ import {lazy} from 'react';
 import {countCharacters, countWords} from '../../rules/word_count';
 import {formatCount} from '../../utils/format_count';
 import {useStores} from '../hooks/use_stores';
+import {ShareSheet} from '../media/share_sheet';
 import {useNoteCommands} from '../notes/use_note_commands';
 import {ConfirmSheet} from '../sheets/confirm_sheet';
 
@@ -40,6 +41,12 @@ export function useMenuActions(session) {
         confirmLabel: 'Done',
         cancelLabel: null,
       });
+    },
+
+    async shareNote() {
+      if (await commands.ensureStored()) {
+        sheets.open(ShareSheet, {noteId: session.note.id});
+      }
     },
 
     async printNote() {

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
@@ -23,6 +23,7 @@ function formatMatches({matchCount, matchIndex}) {
 export const FindBar = observer(function FindBar({onClose}) {
   const {page} = useStores().editor;
   const {isWide} = useWindowLayout();
+  const findInputRef = useRef(null);
   const [findText, setFindText] = useState('');
   const [replacement, setReplacement] = useState('');
   const hasNoMatch = page.state.matchCount === 0;
@@ -31,14 +32,18 @@ export const FindBar = observer(function FindBar({onClose}) {
   useEffect(() => {
     page.runCommand('find', findText);
   }, [findText, page]);
-  useEffect(() => () => page.runCommand('find', ''), [page]);
+
+  useEffect(() => {
+    findInputRef.current.focus();
+    return () => page.runCommand('find', '');
+  }, [page]);
 
   return (
     <View role="search" style={[styles.bar, isWide && styles.wideBar]}>
       <View style={rowStyle}>
         <FindInput
           label="Find"
-          autoFocus
+          ref={findInputRef}
           enterKeyHint="search"
           value={findText}
           onChangeText={setFindText}

@@ -2,8 +2,14 @@
 import {findChildren} from '@tiptap/core';
 import {TextSelection} from '@tiptap/pm/state';
 
+const LIST_NOTE_TYPES = ['todo', 'checklist', 'shopping'];
+
 const isTaskItem = node => node.type.name === 'taskItem';
 const isChecked = node => node.attrs.checked === true;
+
+export function isListNote(editor) {
+  return LIST_NOTE_TYPES.includes(editor.storage.doc.noteType);
+}
 
 /** Returns `{node, position}` for the item whose paragraph has the caret. */
 export function findCurrentItem({$from}) {
@@ -85,7 +91,7 @@ export function uncheckAll({tr}) {
 }
 
 /** Deletes the checked items, except those that have an unchecked sub-item. */
-export function clearChecked({tr}) {
+export function clearChecked({editor, tr}) {
   const isUnchecked = node => isTaskItem(node) && !isChecked(node);
   const ranges = [];
   tr.doc.descendants((node, position) => {
@@ -96,6 +102,14 @@ export function clearChecked({tr}) {
     }
     return !isComplete;
   });
-  ranges.forEach(([from, to]) => tr.deleteRange(from, to));
+  for (const [from, to] of ranges) {
+    const $item = tr.doc.resolve(from);
+    const isLastItem = $item.depth === 1 && $item.parent.childCount === 1;
+    if (isLastItem && isListNote(editor)) {
+      tr.replaceWith(from, to, $item.nodeAfter.type.createAndFill());
+    } else {
+      tr.deleteRange(from, to);
+    }
+  }
   return true;
 }

@@ -15,7 +15,7 @@ import {
   insertPictures,
   replacePicture,
   restoreVersion,
-} from './insertions';
+} from './insert_commands';
 import {pasteContent} from './paste';
 import {getBodyStart} from './schema/title';
 import {revealSelection} from './scrolling';

@@ -1,7 +1,7 @@
 // The toolbar's formatting commands. `run` extends a Tiptap command chain, and
 // `isActive` and `isEnabled` receive the editor.
 import {findCurrentItem} from './checklist';
-import {insertDivider, insertTable, setLink} from './insertions';
+import {insertDivider, insertTable, setLink} from './insert_commands';
 
 const isOutsideCode = editor => !editor.isActive('codeBlock');
 const isOutsideTable = editor => !editor.isActive('table');

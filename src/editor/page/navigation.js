@@ -1,4 +1,5 @@
 import {Extension} from '@tiptap/core';
+import {GapCursor} from '@tiptap/pm/gapcursor';
 import {Plugin, Selection, TextSelection} from '@tiptap/pm/state';
 import {sendRequest} from './app_messages';
 import {getBodyStart, isInTitle} from './schema/title';
@@ -12,6 +13,17 @@ function selectField({tr}) {
     : [bodyStart, doc.content.size];
   tr.setSelection(TextSelection.between(doc.resolve(from), doc.resolve(to)));
   return true;
+}
+
+/** Tiptap's list keymap throws at a gap cursor, so these keys stop here. */
+function bindAtGap(commandName) {
+  return ({editor}) => {
+    const isAtGap = editor.state.selection instanceof GapCursor;
+    if (isAtGap) {
+      editor.commands[commandName]();
+    }
+    return isAtGap;
+  };
 }
 
 /** A tap below a final picture, table, divider or code block adds a line. */
@@ -34,7 +46,12 @@ function handleClick(view, position, event) {
 
 export const Navigation = Extension.create({
   name: 'navigation',
+  priority: 200,
   addKeyboardShortcuts: () => ({
+    Backspace: bindAtGap('selectNodeBackward'),
+    'Mod-Backspace': bindAtGap('selectNodeBackward'),
+    Delete: bindAtGap('selectNodeForward'),
+    'Mod-Delete': bindAtGap('selectNodeForward'),
     'Mod-a': ({editor}) => editor.commands.command(selectField),
     'Mod-f': ({editor}) => sendRequest(editor, 'find'),
     'Mod-k': ({editor}) => sendRequest(editor, 'editLink'),

@@ -1,3 +1,4 @@
+import {GapCursor} from '@tiptap/pm/gapcursor';
 import {EditorState, Selection} from '@tiptap/pm/state';
 import {createPatch} from '../text_patch';
 import {addFontFace, setAppearance} from './appearance';
@@ -15,6 +16,13 @@ const NO_NOTE = {
   bodyHtml: '',
   pictures: [],
 };
+
+function getEndSelection(doc) {
+  const {type} = doc.lastChild;
+  return type.isLeaf || type.name === 'table'
+    ? new GapCursor(doc.resolve(doc.content.size))
+    : Selection.atEnd(doc);
+}
 
 /** Connects one Tiptap editor to the app. It edits one note at a time. */
 export class NotePage {
@@ -66,11 +74,7 @@ export class NotePage {
 
     // A new state has an empty undo history.
     const doc = parseNote(this.editor, note);
-    const selection = Selection.findFrom(
-      doc.resolve(doc.content.size),
-      -1,
-      true,
-    );
+    const selection = getEndSelection(doc);
     view.updateState(
       EditorState.create({schema, doc, selection, plugins: state.plugins}),
     );

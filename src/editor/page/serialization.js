@@ -1,7 +1,6 @@
 import {DOMParser, DOMSerializer, Fragment} from '@tiptap/pm/model';
 import {buildChecklistHtml} from '../../rules/html/text_to_html';
-
-const LIST_NOTE_TYPES = ['todo', 'checklist', 'shopping'];
+import {isListNote} from './checklist';
 
 // Nodes are immutable, so an edit serializes only the nodes that it replaced.
 const htmlCache = new WeakMap();
@@ -33,9 +32,7 @@ function serializeNodes(nodes) {
 
 /** Returns what the editor shows for a body that is stored as ''. */
 function getEmptyBodyHtml(editor) {
-  return LIST_NOTE_TYPES.includes(editor.storage.doc.noteType)
-    ? buildChecklistHtml([''])
-    : '<p></p>';
+  return isListNote(editor) ? buildChecklistHtml(['']) : '<p></p>';
 }
 
 export function serializeBody(doc) {

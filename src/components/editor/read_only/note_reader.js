@@ -58,7 +58,7 @@ export function NoteReader({text, noteStyle, ...contextProps}) {
       <TRenderEngineProvider {...engineProps}>
         <RenderHTMLConfigProvider renderers={RENDERERS}>
           <Animated.FlatList
-            role="document"
+            role="article"
             data={rows}
             renderItem={renderRow}
             initialNumToRender={INITIAL_ROW_COUNT}

@@ -11,7 +11,13 @@ export function getBodyStart(doc) {
 
 /** Moves the title's text from `position` on into a new first paragraph. */
 export function splitTitle(tr, position) {
-  tr.split(position, 1, [{type: tr.doc.type.schema.nodes.paragraph}]);
+  const {paragraph} = tr.doc.type.schema.nodes;
+  const isBodyEmpty =
+    tr.doc.childCount === 2 && tr.doc.lastChild.eq(paragraph.create());
+  tr.split(position, 1, [{type: paragraph}]);
+  if (isBodyEmpty) {
+    tr.join(tr.doc.content.size - tr.doc.lastChild.nodeSize);
+  }
 }
 
 /** Enter goes to an empty first line if there is one, and else inserts one. */

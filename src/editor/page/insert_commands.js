@@ -1,42 +1,12 @@
 // Tiptap commands that insert or replace whole blocks, and links.
 import {createTable} from '@tiptap/extension-table';
-import {Fragment} from '@tiptap/pm/model';
 import {Selection} from '@tiptap/pm/state';
+import {insertTopLevel} from './block_insertion';
 import {addPictureSources, findPictures} from './schema/picture';
-import {isInTitle} from './schema/title';
 import {parseNote} from './serialization';
 import {allowPictureDeletion} from './transactions/picture_guard';
 
 const NEW_TABLE_SIZE = 3;
-
-/** Returns the top-level position at the caret, splitting a line if needed. */
-function splitAtCaret(tr) {
-  const {$to} = tr.selection;
-  if ($to.depth === 0) {
-    return $to.pos;
-  }
-  const isInLine = $to.depth === 1 && $to.parent.isTextblock && !isInTitle($to);
-  if (isInLine && !$to.nodeBefore) {
-    return $to.before();
-  }
-  if (isInLine && $to.nodeAfter) {
-    tr.split($to.pos);
-    return $to.pos + 1;
-  }
-  return $to.after(1);
-}
-
-/** Inserts `nodes` at the caret, which moves to the next line. Returns their position. */
-export function insertTopLevel(tr, nodes) {
-  const position = splitAtCaret(tr);
-  const fragment = Fragment.from(nodes);
-  if (!tr.doc.nodeAt(position)?.isTextblock) {
-    tr.insert(position, tr.doc.type.schema.node('paragraph'));
-  }
-  tr.insert(position, fragment);
-  tr.setSelection(Selection.near(tr.doc.resolve(position + fragment.size)));
-  return position;
-}
 
 export function insertDivider({editor, tr}) {
   insertTopLevel(tr, editor.schema.node('horizontalRule'));
