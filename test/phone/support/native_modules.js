@@ -98,6 +98,10 @@ Object.defineProperties(
   Object.getOwnPropertyDescriptors(FAKE_MODULES),
 );
 
+global.expo.modules.ExpoNetwork = {
+  getNetworkStateAsync: mockAsync({isConnected: false}),
+};
+
 // React Native installs these from a native module, which the preset omits.
 global.requestIdleCallback = callback => setTimeout(callback);
 global.cancelIdleCallback = handle => clearTimeout(handle);
