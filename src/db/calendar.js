@@ -16,14 +16,16 @@ function buildCalendarDay(date) {
   };
 }
 
+// The indexes on dueAt and alarmAt start with `done`.
+function buildScheduleSource(column) {
+  return `visible_notes AS note WHERE done IN (0, 1)
+    AND ${column} BETWEEN calendar_day.date AND calendar_day.endOfDay`;
+}
+
 // Each source is a FROM and WHERE clause for the notes on `calendar_day`.
 // CROSS JOIN fixes the join order, so that each starts with an index seek.
-const DUE_SOURCE = `visible_notes AS note
-  WHERE dueAt BETWEEN calendar_day.date AND calendar_day.endOfDay`;
-
-const ALARM_SOURCE = `visible_notes AS note
-  WHERE done IN (0, 1)
-    AND alarmAt BETWEEN calendar_day.date AND calendar_day.endOfDay`;
+const DUE_SOURCE = buildScheduleSource('dueAt');
+const ALARM_SOURCE = buildScheduleSource('alarmAt');
 
 const DIARY_SOURCE = `diary_meta
   CROSS JOIN visible_notes AS note ON note.id = noteId

@@ -5,12 +5,15 @@ import {buildNoteInserts} from './note_inserts';
 import {getNote} from './note_records';
 import {buildNoteUpdate} from './note_updates';
 
-/** Bypasses the gate, because the next note can have moved to a locked folder. */
-async function getNextNoteState(db, {nextNoteId}) {
+/**
+ * Bypasses the gate, because the next note can be in a locked folder. One in
+ * any other folder counts as modified, so that it is never deleted from here.
+ */
+async function getNextNoteState(db, {folderId, nextNoteId}) {
   const row = await db.queryFirst(
-    `SELECT updatedAt = createdAt AS isUnmodified FROM notes
+    `SELECT updatedAt = createdAt AND folderId = ? AS isUnmodified FROM notes
      WHERE id = ? AND deleted = 0`,
-    [nextNoteId],
+    [folderId, nextNoteId],
   );
   return {exists: row !== null, isUnmodified: Boolean(row?.isUnmodified)};
 }

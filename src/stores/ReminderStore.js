@@ -51,6 +51,12 @@ export const ReminderStore = BaseModel.named('ReminderStore')
       return {permission, hasReminders: reminders.length > 0};
     }
 
+    async function promptIfUndetermined() {
+      if ((await notifier.permission()) === 'undetermined') {
+        await self.root.locks.runSystemPrompt(notifier.requestPermission);
+      }
+    }
+
     async function runRefresh() {
       queuedRefresh = null;
       const db = getOpenDatabase();
@@ -109,12 +115,7 @@ export const ReminderStore = BaseModel.named('ReminderStore')
 
       /** Shows the system's prompt, unless the user has already answered it. */
       async requestPermission() {
-        const {locks, toasts} = self.root;
-        if (self.permission === 'undetermined') {
-          await toasts.reportFailure(
-            locks.runSystemPrompt(notifier.requestPermission),
-          );
-        }
+        await self.root.toasts.reportFailure(promptIfUndetermined());
         await self.refresh();
       },
 

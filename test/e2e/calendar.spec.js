@@ -1,9 +1,87 @@
-import {getDots, goToMonth, openAppAtNoon} from './support/calendar';
-import {expect, getButton, openTab, seedFolder, test} from './support/fixtures';
+import {
+  closeDetail,
+  getDots,
+  goToMonth,
+  openAppAtNoon,
+} from './support/calendar';
+import {getTitle, openNote} from './support/editor';
+import {
+  expect,
+  getFolderCard,
+  getButton,
+  openTab,
+  seedFolder,
+  test,
+} from './support/fixtures';
 
 test.beforeEach(async ({page}) => {
   await openAppAtNoon(page);
   await openTab(page, 'Calendar');
+});
+
+async function addToDay(page, kindLabel, title) {
+  await getButton(page, 'Add to this day').click();
+  await getButton(page, kindLabel).click();
+  await page.getByRole('radio', {name: 'Quick Memos'}).click();
+  await getTitle(page).click();
+  await page.keyboard.type(title);
+}
+
+async function selectOption(page, label, option) {
+  await getButton(page, label).click();
+  await page.getByRole('radio', {name: option, exact: true}).click();
+}
+
+test('acceptance 7: a lunar anniversary has a dot on this year’s solar date', async ({
+  page,
+}) => {
+  await addToDay(page, 'Anniversary', 'Mid-Autumn');
+  await getButton(page, 'Anniversary: 8 January · Today').click();
+  await page.getByRole('tab', {name: 'Lunar'}).click();
+  await selectOption(page, 'Month', '8');
+  await selectOption(page, 'Day', '15');
+  await expect(page.getByText('Wednesday 15 September 2027')).toBeVisible();
+  await closeDetail(page);
+  await getButton(page, 'Back').click();
+
+  await goToMonth(page, 'September', '2027');
+  await expect(getDots(page, '15 September 2027')).toHaveAccessibleName(
+    'Anniversary',
+  );
+  await expect(page.getByRole('img', {name: 'Anniversary'})).toHaveCount(1);
+});
+
+test('a to-do added to a day is listed there, and opens', async ({page}) => {
+  await getButton(page, '20 January 2027').click();
+  await addToDay(page, 'To-do', 'Dentist');
+  await getButton(page, 'Back').click();
+  await openNote(page, 'Dentist');
+  await expect(getButton(page, 'Due date: Wed 20 Jan')).toBeVisible();
+});
+
+test('a diary entry’s date, mood and weather show in the Calendar and the Diary view', async ({
+  page,
+}) => {
+  const entry = page.getByRole('button', {
+    name: /^Frost.*Mood: Good.*Weather: Snowy/,
+  });
+  await addToDay(page, 'Diary', 'Frost');
+  await getButton(page, 'Date, mood and weather: Today').click();
+  await page.getByLabel('Date', {exact: true}).fill('2026-12-01');
+  await page.getByRole('checkbox', {name: 'Good'}).click();
+  await page.getByRole('checkbox', {name: 'Snowy'}).click();
+  await closeDetail(page);
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Previous month').click();
+  await expect(entry).toBeVisible();
+  await openTab(page, 'Home');
+  await getFolderCard(page, 'Quick Memos').click();
+  await page.getByRole('tab', {name: 'Diary view'}).click();
+  await expect(
+    page.getByRole('heading', {name: 'December 2026'}),
+  ).toBeVisible();
+  await expect(entry).toBeVisible();
 });
 
 test('Today returns from another month', async ({page}) => {

@@ -70,15 +70,16 @@ function describeAlarm({alarmAt, dueAt}, {now, isPermissionDenied}) {
     const initialAlarmAt = suggestDateTime(dueAt ?? now, now);
     return {...detail, initialChanges: {alarmAt: initialAlarmAt}};
   }
+  const value = formatRelativeToDay(alarmAt, dueAt, now);
   if (isPermissionDenied) {
     return {
       ...detail,
       icon: BellOff,
-      value: 'Notifications off',
+      value: `${value} · Notifications off`,
       isWarning: true,
     };
   }
-  return {...detail, value: formatRelativeToDay(alarmAt, dueAt, now)};
+  return {...detail, value};
 }
 
 function describePriority({priority}) {

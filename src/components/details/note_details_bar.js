@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import {observer} from 'mobx-react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {isTodo} from '../../rules/note_types';
 import {MARGIN} from '../../theme/tokens';
 import {Chip} from '../controls/chip';
@@ -10,6 +10,8 @@ import {useStores} from '../hooks/use_stores';
 import {useMenu} from '../sheets/menu_sheet';
 import {DetailEditor} from './detail_editor';
 import {listNoteDetails} from './note_details';
+
+const CHIP_GAP = 8;
 
 /** The editor's row of chips. `onChange` receives only the changed fields. */
 export const NoteDetailsBar = observer(function NoteDetailsBar({
@@ -51,36 +53,41 @@ export const NoteDetailsBar = observer(function NoteDetailsBar({
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.content}>
-      {isTodo(note) && (
-        <Chip
-          label="Done"
-          icon={note.done ? SquareCheck : Square}
-          isSelected={note.done}
-          inkColor={background.ink}
-          baseColor={background.baseColor}
-          onPress={() => onDoneChange(!note.done)}
-        />
-      )}
-      {details
-        .filter(detail => detail.value)
-        .map(detail => (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}>
+        <View style={styles.spacer} />
+        {isTodo(note) && (
           <Chip
-            key={detail.name}
-            label={detail.value}
-            icon={detail.icon}
-            inkColor={detail.isWarning ? background.dangerInk : background.ink}
-            {...(!isReadOnly && {
-              'aria-label': `${detail.name}: ${detail.value}`,
-              onPress: () => editDetail(detail),
-            })}
+            label="Done"
+            icon={note.done ? SquareCheck : Square}
+            isSelected={note.done}
+            inkColor={background.ink}
+            baseColor={background.baseColor}
+            onPress={() => onDoneChange(!note.done)}
           />
-        ))}
+        )}
+        {details
+          .filter(detail => detail.value)
+          .map(detail => (
+            <Chip
+              key={detail.name}
+              label={detail.value}
+              icon={detail.icon}
+              inkColor={
+                detail.isWarning ? background.dangerInk : background.ink
+              }
+              {...(!isReadOnly && {
+                'aria-label': `${detail.name}: ${detail.value}`,
+                onPress: () => editDetail(detail),
+              })}
+            />
+          ))}
+      </ScrollView>
       {!isReadOnly && (
         <Chip
           label="Details"
@@ -89,11 +96,15 @@ export const NoteDetailsBar = observer(function NoteDetailsBar({
           onPress={openDetailsMenu}
         />
       )}
-    </ScrollView>
+    </View>
   );
 });
 
+// Details stays outside the scroller, so that it is always in reach.
 const styles = StyleSheet.create({
-  bar: {flexGrow: 0, flexShrink: 0},
-  content: {gap: 8, paddingHorizontal: MARGIN},
+  bar: {flexDirection: 'row', gap: CHIP_GAP, paddingRight: MARGIN},
+  scroller: {flexGrow: 0},
+  content: {gap: CHIP_GAP},
+  // With the gap that follows it, this is a margin whether or not chips exist.
+  spacer: {width: MARGIN - CHIP_GAP},
 });

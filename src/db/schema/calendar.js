@@ -23,8 +23,8 @@ export const CALENDAR_SCHEMA = [
   'CREATE INDEX anniversaries_by_planned_at ON anniversaries (plannedAt)',
   'CREATE INDEX anniversaries_by_remind_at ON anniversaries (remindAt)',
 
-  // With folderId in the index, the gate skips a note without reading its row.
-  `CREATE INDEX notes_by_due_at ON notes (dueAt, folderId)
+  // Both cover the Calendar's queries, so the gate reads no row to skip a note.
+  `CREATE INDEX notes_by_due_at ON notes (done, dueAt, deadline, folderId)
    WHERE deleted = 0 AND dueAt IS NOT NULL`,
   `CREATE INDEX notes_by_alarm_at ON notes (done, alarmAt, folderId)
    WHERE deleted = 0 AND alarmAt IS NOT NULL`,

@@ -33,3 +33,14 @@ export function listPendingTitles(page) {
       .map(notification => notification.title),
   );
 }
+
+/** Opens the sheet of the detail `name` from the editor's Details menu. */
+export async function openDetail(page, name) {
+  await getButton(page, 'Details').click();
+  await page.getByRole('dialog').getByRole('button', {name}).click();
+}
+
+export async function closeDetail(page) {
+  await getButton(page.getByRole('dialog'), 'Done').click();
+  await page.getByRole('dialog').waitFor({state: 'detached'});
+}

@@ -10,6 +10,10 @@ import {getNextAnniversaryDate} from '../../../src/rules/anniversaries';
 import {listMonthDates} from '../../../src/rules/months';
 import {buildTypeFields} from '../../../src/rules/note_types';
 import {addWallDays} from '../../../src/rules/wall_clock';
+import {
+  explainQueries,
+  UNBOUNDED_STEP_PATTERN,
+} from '../../support/date_query_plans';
 import {buildAnniversary, startStoreAt} from '../../support/reminders';
 import {openTestDatabase} from '../../support/test_database';
 import {restartStore} from '../../support/test_store';
@@ -133,3 +137,12 @@ test.each(TIME_ZONES)(
     ).toMatchObject([{diaryDate: '2027-01-01'}]);
   },
 );
+
+test.each([
+  ['listDayMarks', db => listDayMarks(db, [DATE])],
+  ['listDayNotes', db => listDayNotes(db, DATE, {limit: 50})],
+])('%s seeks by date instead of scanning a table', async (title, runQuery) => {
+  const plan = await explainQueries(runQuery);
+  expect(plan).toMatch('notes_by_due_at');
+  expect(plan).not.toMatch(UNBOUNDED_STEP_PATTERN);
+});

@@ -111,6 +111,14 @@ test('unchecking keeps a next occurrence that was moved', async () => {
   expect(await getNote(db, nextNote.id)).not.toBeNull();
 });
 
+test('unchecking never deletes a note in another folder', async () => {
+  const {store, addNote} = await startStoreAt('2027-01-08T12:00');
+  const otherNote = await addNote({folderId: await createTestFolder(store.db)});
+  const todo = await addNote({...WEEKLY, done: true, nextNoteId: otherNote.id});
+  await setTodoDone(store.db, todo.id, false);
+  expect(await getNote(store.db, otherNote.id)).not.toBeNull();
+});
+
 test('checking again replaces a next occurrence that was edited and trashed', async () => {
   const {store, db, todo, listOpenDueDates} = await startWithTodo(WEEKLY);
   const nextNote = await setTodoDone(db, todo.id, true);
