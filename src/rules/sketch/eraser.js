@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import {getBounds} from './strokes';
 import {toWorldPoint} from './view';
 
 export const ERASER_RADIUS = 12;
@@ -32,13 +33,21 @@ function areSegmentsWithin(distance, first, second) {
 
 /** `screenSegment` is the `[start, end]` of one movement of the eraser. */
 export function isStrokeErased(stroke, view, screenSegment) {
-  const {origin, scale, size, points} = stroke;
+  const {origin, scale, size, points, bounds} = stroke;
   const eraserSegment = screenSegment.map(point =>
     toWorldPoint(view, point).map(
       (value, axis) => (value - origin[axis]) * scale,
     ),
   );
   const distance = (ERASER_RADIUS * scale) / view.scale + size / 2;
+  const isOutsideBounds = getBounds(eraserSegment).some(
+    ([minimum, maximum], axis) =>
+      maximum < bounds[axis][0] - distance ||
+      minimum > bounds[axis][1] + distance,
+  );
+  if (isOutsideBounds) {
+    return false;
+  }
   return points.some((point, index) =>
     areSegmentsWithin(distance, eraserSegment, [
       point,

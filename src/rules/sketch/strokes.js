@@ -1,6 +1,9 @@
 // A stroke keeps the screen `points` that were drawn, with the world `origin`
 // and the `scale` of the view that they were drawn in.
+import max from 'lodash/max';
+import min from 'lodash/min';
 import uniqueId from 'lodash/uniqueId';
+import unzip from 'lodash/unzip';
 import {getStroke} from 'perfect-freehand';
 import {toWorldPoint} from './view';
 
@@ -27,14 +30,19 @@ export function buildStrokePath(points, size) {
   return `M${getMidpoint(-1)}${curves.join('')}Z`;
 }
 
-/** Adds the fields that rendering needs and that are not stored. */
-export function addRenderFields(stroke) {
+/** Returns the `[minimum, maximum]` of each axis. */
+export function getBounds(points) {
+  return unzip(points).map(values => [min(values), max(values)]);
+}
+
+/** Adds the fields that are computed on loading instead of being stored. */
+export function addDerivedFields(stroke) {
   const path = buildStrokePath(stroke.points, stroke.size);
-  return {...stroke, id: uniqueId(), path};
+  return {...stroke, id: uniqueId(), path, bounds: getBounds(stroke.points)};
 }
 
 export function createStroke(view, screenPoints, {color, size}) {
-  return addRenderFields({
+  return addDerivedFields({
     color,
     size,
     origin: toWorldPoint(view, [0, 0]),

@@ -2,7 +2,7 @@
 // come from an archive or from another user.
 import * as v from 'valibot';
 import {UserError} from '../user_error';
-import {addRenderFields} from './strokes';
+import {addDerivedFields} from './strokes';
 
 const MAX_MAGNITUDE = 1e5;
 
@@ -34,7 +34,7 @@ export function serializeStrokes(strokes, {width, height}) {
   return JSON.stringify({
     width,
     height,
-    strokes: strokes.map(({id, path, ...storedFields}) => storedFields),
+    strokes: strokes.map(({id, path, bounds, ...storedFields}) => storedFields),
   });
 }
 
@@ -45,5 +45,5 @@ export function parseStrokes(strokesJson) {
     throw new UserError('This picture can be viewed, but no longer edited.');
   }
   const {strokes, ...size} = output;
-  return {size, strokes: strokes.map(addRenderFields)};
+  return {size, strokes: strokes.map(addDerivedFields)};
 }
