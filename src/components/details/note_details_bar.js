@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import {observer} from 'mobx-react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {isTodo} from '../../rules/note_types';
 import {MARGIN} from '../../theme/tokens';
 import {Chip} from '../controls/chip';
@@ -10,8 +10,6 @@ import {useStores} from '../hooks/use_stores';
 import {useMenu} from '../sheets/menu_sheet';
 import {DetailEditor} from './detail_editor';
 import {listNoteDetails} from './note_details';
-
-const CHIP_GAP = 8;
 
 /** The editor's row of chips. `onChange` receives only the changed fields. */
 export const NoteDetailsBar = observer(function NoteDetailsBar({
@@ -54,40 +52,30 @@ export const NoteDetailsBar = observer(function NoteDetailsBar({
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.content}>
-        <View style={styles.spacer} />
-        {isTodo(note) && (
+      {isTodo(note) && (
+        <Chip
+          label="Done"
+          icon={note.done ? SquareCheck : Square}
+          isSelected={note.done}
+          inkColor={background.ink}
+          baseColor={background.baseColor}
+          onPress={() => onDoneChange(!note.done)}
+        />
+      )}
+      {details
+        .filter(detail => detail.value)
+        .map(detail => (
           <Chip
-            label="Done"
-            icon={note.done ? SquareCheck : Square}
-            isSelected={note.done}
-            inkColor={background.ink}
-            baseColor={background.baseColor}
-            onPress={() => onDoneChange(!note.done)}
+            key={detail.name}
+            label={detail.value}
+            icon={detail.icon}
+            inkColor={detail.isWarning ? background.dangerInk : background.ink}
+            {...(!isReadOnly && {
+              'aria-label': `${detail.name}: ${detail.value}`,
+              onPress: () => editDetail(detail),
+            })}
           />
-        )}
-        {details
-          .filter(detail => detail.value)
-          .map(detail => (
-            <Chip
-              key={detail.name}
-              label={detail.value}
-              icon={detail.icon}
-              inkColor={
-                detail.isWarning ? background.dangerInk : background.ink
-              }
-              {...(!isReadOnly && {
-                'aria-label': `${detail.name}: ${detail.value}`,
-                onPress: () => editDetail(detail),
-              })}
-            />
-          ))}
-      </ScrollView>
+        ))}
       {!isReadOnly && (
         <Chip
           label="Details"
@@ -100,11 +88,12 @@ export const NoteDetailsBar = observer(function NoteDetailsBar({
   );
 });
 
-// Details stays outside the scroller, so that it is always in reach.
+// The chips wrap, because a scrolling row can hide one without any sign of it.
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', gap: CHIP_GAP, paddingRight: MARGIN},
-  scroller: {flexGrow: 0},
-  content: {gap: CHIP_GAP},
-  // With the gap that follows it, this is a margin whether or not chips exist.
-  spacer: {width: MARGIN - CHIP_GAP},
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    paddingHorizontal: MARGIN,
+  },
 });

@@ -80,6 +80,14 @@ test('of 500 alarms the soonest 50 are scheduled, and the rest follow', async ()
   }
 });
 
+test('the passing of an alarm starts a new plan without a write', async () => {
+  const {store, notifier} = await startWithAlarm(NOW, '2027-01-08T12:01');
+  const permissionSpy = jest.spyOn(notifier, 'permission');
+  jest.advanceTimersByTime(60000);
+  await when(() => !store.reminders.has_reminders);
+  expect(permissionSpy).toHaveBeenCalled();
+});
+
 test('an unrelated change schedules nothing again', async () => {
   const {store, addNote, notifier} = await startWithAlarm();
   const scheduleSpy = jest.spyOn(notifier, 'schedule');
