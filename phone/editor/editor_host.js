@@ -65,7 +65,7 @@ export function EditorHost({
         allowingReadAccessToURL={files.getUrl('')}
         allowsLinkPreview={false}
         automaticallyAdjustContentInsets={false}
-        dataDetectorTypes="none"
+        dataDetectorTypes={['none']}
         decelerationRate={0.998}
         hideKeyboardAccessoryView
         keyboardDisplayRequiresUserAction={false}

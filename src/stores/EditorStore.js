@@ -103,7 +103,6 @@ export const EditorStore = BaseModel.named('EditorStore')
           () => self.root.app.is_foreground,
           () => self.session?.save(),
         );
-        // A retry must never write one library's note into another.
         observe(() => self.db, self.cancelSaves);
       },
 

@@ -34,7 +34,7 @@ export const NoteHeader = observer(function NoteHeader({session, noteStyle}) {
           note={session.note}
           background={background}
           isReadOnly={session.note.readOnly}
-          onChange={session.changeDetails}
+          onChange={session.changeFields}
           onDoneChange={commands.setDone}
         />
       )}

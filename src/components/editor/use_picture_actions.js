@@ -5,7 +5,7 @@ import {usePictureViewer} from '../media/use_picture_viewer';
 import {DeleteImageSheet} from './delete_image_sheet';
 
 export function usePictureActions(session) {
-  const {editor, media, sheets} = useStores();
+  const {editor, media, sheets, toasts} = useStores();
   const noteId = session.note.id;
   const openAttachMenu = useAttachMenu(noteId);
   const openViewer = usePictureViewer(noteId);
@@ -48,6 +48,7 @@ export function usePictureActions(session) {
           : await sheets.open(DeleteImageSheet, {attachments});
       if (attachmentId) {
         page.runCommand('deletePicture', attachmentId);
+        toasts.show('Image deleted. Undo brings it back.');
       }
     },
   };

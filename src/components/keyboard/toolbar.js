@@ -22,6 +22,13 @@ export const Toolbar = observer(function Toolbar({background}) {
   const formatRows =
     isShort && isKeyboardVisible ? [panelRows.flat()] : panelRows;
 
+  function showTableCommands() {
+    if (!page.isActive('table')) {
+      commands.runAtCaret('table');
+    }
+    setOpenPanel(null);
+  }
+
   function runTool(name) {
     const {panel, paste, request} = TOOLS[name];
     if (panel) {
@@ -30,12 +37,10 @@ export const Toolbar = observer(function Toolbar({background}) {
       page.addRequest({name: request});
     } else if (paste) {
       commands.paste(paste);
+    } else if (name === 'table') {
+      showTableCommands();
     } else {
       commands.runAtCaret(name);
-    }
-    // The panel makes way for the new table's own row of commands.
-    if (name === 'table') {
-      setOpenPanel(null);
     }
   }
 

@@ -15,15 +15,35 @@ function selectField({tr}) {
   return true;
 }
 
-/** Tiptap's list keymap throws at a gap cursor, so these keys stop here. */
-function bindAtGap(commandName) {
-  return ({editor}) => {
-    const isAtGap = editor.state.selection instanceof GapCursor;
-    if (isAtGap) {
-      editor.commands[commandName]();
-    }
-    return isAtGap;
-  };
+/** Tiptap's list keymap throws at a gap cursor, so a key there stops here. */
+function selectAtGap(editor, commandName) {
+  const isAtGap = editor.state.selection instanceof GapCursor;
+  if (isAtGap) {
+    editor.commands[commandName]();
+  }
+  return isAtGap;
+}
+
+/** Only a paragraph can join the list above it, so a heading becomes one first. */
+function resetBlockAfterList(editor) {
+  const {doc, selection} = editor.state;
+  const {$cursor} = selection;
+  return (
+    $cursor?.parentOffset === 0 &&
+    $cursor.parent.type.name !== 'paragraph' &&
+    doc.resolve($cursor.before()).nodeBefore?.type.isInGroup('list') === true &&
+    editor.commands.setParagraph()
+  );
+}
+
+function handleBackspace({editor}) {
+  return (
+    selectAtGap(editor, 'selectNodeBackward') || resetBlockAfterList(editor)
+  );
+}
+
+function handleDelete({editor}) {
+  return selectAtGap(editor, 'selectNodeForward');
 }
 
 /** A tap below a final picture, table, divider or code block adds a line. */
@@ -48,10 +68,15 @@ export const Navigation = Extension.create({
   name: 'navigation',
   priority: 200,
   addKeyboardShortcuts: () => ({
-    Backspace: bindAtGap('selectNodeBackward'),
-    'Mod-Backspace': bindAtGap('selectNodeBackward'),
-    Delete: bindAtGap('selectNodeForward'),
-    'Mod-Delete': bindAtGap('selectNodeForward'),
+    Backspace: handleBackspace,
+    'Mod-Backspace': handleBackspace,
+    Delete: handleDelete,
+    'Mod-Delete': handleDelete,
+    // If this were left unhandled, the keymap would retry it as Mod-z and undo.
+    'Shift-Mod-z'({editor}) {
+      editor.commands.redo();
+      return true;
+    },
     'Mod-a': ({editor}) => editor.commands.command(selectField),
     'Mod-f': ({editor}) => sendRequest(editor, 'find'),
     'Mod-k': ({editor}) => sendRequest(editor, 'editLink'),

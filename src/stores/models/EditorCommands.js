@@ -53,8 +53,8 @@ export const EditorCommands = BaseModel.named('EditorCommands')
 
       openUrl(url) {
         if (isAllowedUrl(url)) {
-          self.services.links
-            .openUrl(url)
+          self.root.locks
+            .runSystemPrompt(() => self.services.links.openUrl(url))
             .catch(() =>
               self.root.toasts.show('No app on this phone can open that link.'),
             );

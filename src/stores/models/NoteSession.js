@@ -1,5 +1,6 @@
 import difference from 'lodash/difference';
 import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
 import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
@@ -12,6 +13,14 @@ import {isBlankNote} from '../../rules/blank_notes';
 import {createAutosave} from '../../utils/autosave';
 
 const TEXT_FIELDS = ['title', 'bodyHtml'];
+const DETAIL_FIELDS = [
+  'tags',
+  'dueAt',
+  'alarmAt',
+  'priority',
+  'diary',
+  'anniversary',
+];
 
 /**
  * One visit to a note. It is a tree of its own, so that it can finish saving
@@ -28,8 +37,6 @@ export const NoteSession = types
       note: omit(record, TEXT_FIELDS),
       text,
       is_stored: !isNew,
-      // A new note is dropped if left blank, unless it was given details.
-      is_disposable: isNew,
       pending_changes: {},
       pending_attachments: [],
       // Each becomes an earlier version once the stored text differs from it.
@@ -38,11 +45,17 @@ export const NoteSession = types
     };
   })
   .views(self => ({
-    get db() {
-      return getEnv(self).db;
-    },
     get has_unsaved_changes() {
       return !isEmpty(self.pending_changes);
+    },
+    /** A new note is not stored until it has content or details of its own. */
+    get is_disposable() {
+      const {isNew, record} = getEnv(self);
+      return (
+        isNew &&
+        isBlankNote(self.text) &&
+        DETAIL_FIELDS.every(field => isEqual(self.note[field], record[field]))
+      );
     },
     get has_pictures() {
       return self.text.bodyHtml.includes('<img ');
@@ -54,7 +67,7 @@ export const NoteSession = types
   .actions(self => ({
     /** Reads back the fields that the database derives, such as `done`. */
     reloadNote: flow(function* () {
-      const record = yield getNote(self.db, self.note.id);
+      const record = yield getNote(getEnv(self).db, self.note.id);
       self.note = {
         ...self.note,
         ...omit({...record, ...self.pending_changes}, [
@@ -65,16 +78,18 @@ export const NoteSession = types
     }),
 
     storeChanges: flow(function* () {
-      const {db, note, text} = self;
+      const {db, root} = getEnv(self);
+      const {note, text} = self;
       const changes = self.pending_changes;
       const newAttachments = self.pending_attachments;
       const oldSnapshots = self.snapshots.filter(
         snapshot => !isMatch(snapshot, text),
       );
-      if (isEmpty(changes)) {
+      // A late retry must not write one library's note into another.
+      if (isEmpty(changes) || db !== root.db) {
         return;
       }
-      if (self.is_disposable && isBlankNote(text)) {
+      if (self.is_disposable) {
         yield discardNote(db, note.id);
         self.is_stored = false;
       } else if (self.is_stored) {
@@ -87,7 +102,7 @@ export const NoteSession = types
           newVersions,
         });
       } else {
-        yield getEnv(self).root.notes.createNote({...note, ...text});
+        yield root.notes.createNote({...note, ...text});
         self.is_stored = true;
       }
       self.pending_changes = omitBy(
@@ -130,11 +145,6 @@ export const NoteSession = types
       changeFields(changes) {
         self.note = {...self.note, ...changes};
         addChanges(changes);
-      },
-
-      changeDetails(changes) {
-        self.is_disposable = false;
-        self.changeFields(changes);
       },
 
       /** The rows are stored with the change of text that shows them. */

@@ -72,3 +72,32 @@ export function expectBodyHtml(page, expectedHtml) {
     .poll(async () => (await getNoteText(page))?.bodyHtml)
     .toBe(expectedHtml);
 }
+
+/** Puts `{mimeType: string}` on the browser's clipboard. */
+export function writeClipboard(page, contentByType) {
+  return page.evaluate(
+    content => navigator.clipboard.write([new ClipboardItem(content)]),
+    contentByType,
+  );
+}
+
+/** Pastes `{mimeType: string}` unsanitized; an image type is added as a file. */
+export function dispatchPaste(page, contentByType) {
+  return getEditor(page).evaluate((element, content) => {
+    const clipboardData = new DataTransfer();
+    for (const [type, data] of Object.entries(content)) {
+      if (type.startsWith('image/')) {
+        clipboardData.items.add(new File([data], 'image', {type}));
+      } else {
+        clipboardData.setData(type, data);
+      }
+    }
+    element.dispatchEvent(
+      new ClipboardEvent('paste', {clipboardData, cancelable: true}),
+    );
+  }, contentByType);
+}
+
+export function goBack(page) {
+  return getButton(page, 'Back').click();
+}

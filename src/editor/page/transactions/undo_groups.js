@@ -19,7 +19,11 @@ function getEditKind(tr) {
     tr.before.resolve(step.from).parent.isTextblock &&
     tr.before.resolve(step.from).sameParent(tr.before.resolve(step.to)) &&
     step.slice.content.content.every(node => node.isText);
-  if (!isTextEdit || tr.getMeta(ACTION_KEY) || tr.getMeta('uiEvent')) {
+  if (
+    !isTextEdit ||
+    tr.getMeta(ACTION_KEY) ||
+    tr.getMeta('uiEvent') === 'cut'
+  ) {
     return 'action';
   }
   return step.slice.size > 0 ? 'insert' : 'delete';
@@ -29,13 +33,25 @@ function isSpaceAt(doc, position) {
   return /\s/.test(doc.textBetween(position, position + 1));
 }
 
-function isWordBoundary(tr, {kind, compositionId}) {
+/** A step is a run of spaces and the word after it. */
+function isWordBoundary(tr, kind) {
   const {from} = tr.steps[0];
+  return (
+    isSpaceAt(kind === 'insert' ? tr.doc : tr.before, from) &&
+    !isSpaceAt(tr.before, from - 1)
+  );
+}
+
+function isSameStep(tr, edit, previousEdit) {
   // Scripts without spaces have only their compositions to mark words.
-  const isSeparator =
-    compositionId !== undefined ||
-    isSpaceAt(kind === 'insert' ? tr.doc : tr.before, from);
-  return isSeparator && !isSpaceAt(tr.before, from - 1);
+  if (edit.compositionId && previousEdit?.compositionId) {
+    return edit.compositionId === previousEdit.compositionId;
+  }
+  return (
+    edit.kind !== 'action' &&
+    edit.kind === previousEdit?.kind &&
+    !isWordBoundary(tr, edit.kind)
+  );
 }
 
 /** Starts a new undo step at `tr` if needed. Returns the next `previousEdit`. */
@@ -44,14 +60,7 @@ export function groupUndoStep(tr, previousEdit) {
     kind: getEditKind(tr),
     compositionId: tr.getMeta('composition'),
   };
-  const isSameComposition =
-    edit.compositionId !== undefined &&
-    edit.compositionId === previousEdit?.compositionId;
-  const isSameWord =
-    edit.kind !== 'action' &&
-    edit.kind === previousEdit?.kind &&
-    !isWordBoundary(tr, edit);
-  if (!isSameComposition && !isSameWord) {
+  if (!isSameStep(tr, edit, previousEdit)) {
     closeHistory(tr);
   }
   return edit;

@@ -1,0 +1,59 @@
+import {
+  chooseMenuItem,
+  focusBodyEnd,
+  getEditor,
+  openNote,
+  openSeededNote,
+} from '../support/editor';
+import {expect, getFolderCard, openApp, test} from '../support/fixtures';
+import {
+  enterPasscode,
+  expectNoLeak,
+  leaveAndReturn,
+  SECRET_WORD,
+  seedLockedFolder,
+  seedPasscode,
+} from '../support/locks';
+
+async function openSecretNote(page) {
+  await openApp(page);
+  await seedLockedFolder(page);
+  await getFolderCard(page, 'Diary').click();
+  await enterPasscode(page);
+  await openNote(page, 'Title');
+}
+
+test('a folder lock empties the editor and keeps the last words', async ({
+  page,
+}) => {
+  await openSecretNote(page);
+  await focusBodyEnd(page);
+  await page.keyboard.type(' last words');
+  await leaveAndReturn(page);
+  await expectNoLeak(page);
+  await enterPasscode(page);
+  await expect(getEditor(page)).toContainText(`${SECRET_WORD} last words`);
+});
+
+test('a folder lock removes Read-only and the preview of a version', async ({
+  page,
+}) => {
+  await openSecretNote(page);
+  await chooseMenuItem(page, 'Read-only');
+  await chooseMenuItem(page, 'Earlier versions');
+  await page.getByRole('button', {name: /Earlier title/}).click();
+  await page.getByRole('button', {name: 'Restore'}).waitFor();
+  await leaveAndReturn(page);
+  await expectNoLeak(page);
+});
+
+test('the app lock empties the editor and the find bar', async ({page}) => {
+  await openSeededNote(page, {bodyHtml: `<p>${SECRET_WORD}</p>`});
+  await seedPasscode(page, 'app');
+  await chooseMenuItem(page, 'Find and replace');
+  await page.getByRole('textbox', {name: 'Find'}).fill(SECRET_WORD);
+  await leaveAndReturn(page);
+  await expectNoLeak(page);
+  await enterPasscode(page);
+  await expect(getEditor(page)).toContainText(SECRET_WORD);
+});

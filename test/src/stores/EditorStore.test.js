@@ -1,0 +1,224 @@
+/** @jest-environment ./test/support/page_environment.js */
+import {renameSync} from 'node:fs';
+import {when} from 'mobx';
+import {createTemporaryDirectory} from '../../support/cleanup';
+import {typeText} from '../../support/editor_page';
+import {
+  connectPage,
+  startEditor,
+  startEditorOnNote,
+} from '../../support/editor_store';
+import {PASSCODE} from '../../support/locked_store';
+import {createTestServices} from '../../support/services';
+import {createTestFolder} from '../../support/test_database';
+import {startStore, stopStore} from '../../support/test_store';
+
+const PHOTO = {
+  id: 'photo',
+  kind: 'photo',
+  fileUri: 'files/a.jpg',
+  thumbnailUri: 'files/b.jpg',
+  width: 4,
+  height: 3,
+};
+
+function failWrites(store) {
+  return jest
+    .spyOn(store.db, 'batch')
+    .mockRejectedValue(new Error('database or disk is full'));
+}
+
+async function startEditorOnDraft() {
+  const context = await startEditor();
+  await context.editor.open({
+    noteId: 'draft',
+    draft: {folderId: context.folderId},
+  });
+  return {...context, readDraft: () => context.readNote('draft')};
+}
+
+describe('saving', () => {
+  test('text is stored after a pause', async () => {
+    const {editor, type, readNote} = await startEditorOnNote();
+    type('Pay rent');
+    await when(() => !editor.session.has_unsaved_changes);
+    expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
+  });
+
+  test('text that is typed during a save is stored too', async () => {
+    const {editor, type, readNote} = await startEditorOnNote();
+    type('Pay');
+    const firstSave = editor.session.storeChanges();
+    type(' rent');
+    await firstSave;
+    await editor.close();
+    expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
+  });
+
+  test('opening and closing a note changes nothing', async () => {
+    const {editor, readNote} = await startEditorOnNote();
+    const storedNote = await readNote();
+    await editor.close();
+    expect(await readNote()).toEqual(storedNote);
+  });
+
+  test('a failed save is retried after the note has closed', async () => {
+    const {store, editor, type, readNote} = await startEditorOnNote();
+    const writeSpy = failWrites(store);
+    type('Pay rent');
+    await editor.close();
+    writeSpy.mockRestore();
+    await when(() => editor.unsaved_sessions.length === 0);
+    expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
+  });
+
+  test('reopening a note shows the text that failed to save', async () => {
+    const {store, editor, noteId, pageEditor, type} = await startEditorOnNote();
+    failWrites(store);
+    type('Pay rent');
+    await editor.close();
+    await editor.open({noteId});
+    expect(pageEditor.getText()).toContain('Pay rent');
+  });
+
+  test('a lost message does not corrupt the text', async () => {
+    const {store, editor} = await startEditorOnNote();
+    typeText(
+      connectPage(store, ({revision}) => revision !== 2),
+      'Pay rent',
+    );
+    expect(editor.session.text.bodyHtml).toBe('<p>Pay rent</p>');
+  });
+
+  test('a late change of one note is not applied to the next', async () => {
+    const {editor, folderId} = await startEditorOnNote();
+    const sessionId = editor.page.session_id;
+    await editor.open({noteId: 'draft', draft: {folderId}});
+    const bodyPatch = {prefixLength: 0, suffixLength: 0, text: '<p>late</p>'};
+    editor.page.receiveMessage(
+      JSON.stringify({
+        type: 'changeText',
+        sessionId,
+        revision: 1,
+        title: 'Late',
+        bodyPatch,
+      }),
+    );
+    expect(editor.session.text).toEqual({title: '', bodyHtml: ''});
+  });
+
+  test('a restarted page gets the text, and a photo taken meanwhile', async () => {
+    const {store, editor, type, readNote} = await startEditorOnNote();
+    type('Receipt');
+    editor.page.disconnect();
+    editor.commands.addPictures([PHOTO]);
+    connectPage(store);
+    await editor.close();
+    expect(await readNote()).toMatchObject({
+      bodyHtml: '<p>Receipt</p><img data-attachment-id="photo"><p></p>',
+      attachments: [PHOTO],
+    });
+  });
+});
+
+describe('a new note', () => {
+  test('is dropped if it has only blank lines and a style', async () => {
+    const {editor, type, readDraft} = await startEditorOnDraft();
+    type(' \n\n');
+    editor.session.changeFields({themeId: 'journal'});
+    await editor.close();
+    expect(await readDraft()).toBeNull();
+  });
+
+  test('is dropped if its stored text is undone', async () => {
+    const {editor, type, readDraft} = await startEditorOnDraft();
+    type('oops');
+    await editor.session.save();
+    editor.page.runCommand('undo');
+    await editor.close();
+    expect(await readDraft()).toBeNull();
+  });
+
+  test('gets its photo back from Redo after it was dropped', async () => {
+    const {editor, readDraft} = await startEditorOnDraft();
+    editor.commands.addPictures([PHOTO]);
+    for (const command of ['undo', 'redo']) {
+      await editor.session.save();
+      editor.page.runCommand(command);
+    }
+    await editor.close();
+    expect((await readDraft()).attachments).toMatchObject([PHOTO]);
+  });
+
+  test('is kept if it has only a mood', async () => {
+    const {editor, readDraft} = await startEditorOnDraft();
+    const diary = {date: '2027-01-01', mood: 'good', weather: null};
+    editor.session.changeFields({diary});
+    await editor.close();
+    expect((await readDraft()).diary).toEqual(diary);
+  });
+});
+
+describe('a lock', () => {
+  async function typeAndLock() {
+    const context = await startEditor();
+    const {store, editor, locks, folderId} = context;
+    await locks.setPasscode(folderId, PASSCODE);
+    await locks.unlockScope(folderId, PASSCODE);
+    await editor.open({noteId: 'draft', draft: {folderId}});
+    context.type('last words');
+    store.app.setForeground(false);
+    await when(() => editor.unsaved_sessions.length === 0);
+    store.app.setForeground(true);
+    return context;
+  }
+
+  test('empties the store and the page', async () => {
+    const {editor, pageEditor} = await typeAndLock();
+    expect(editor.session).toBeNull();
+    expect(pageEditor.state.doc.textContent).toBe('');
+  });
+
+  test('keeps the last words, and the unlock returns to them', async () => {
+    const {editor, locks, folderId} = await typeAndLock();
+    await locks.unlockScope(folderId, PASSCODE);
+    await when(() => editor.session !== null);
+    expect(editor.session.text.bodyHtml).toBe('<p>last words</p>');
+  });
+
+  test('lets a note reveal only its folder', async () => {
+    const {editor, locks, folderId, noteId} = await startEditor();
+    await locks.setPasscode(folderId, PASSCODE);
+    await editor.open({noteId});
+    expect([editor.session, editor.folder_id, editor.is_missing]).toEqual([
+      null,
+      folderId,
+      false,
+    ]);
+  });
+});
+
+test('a trashed note is reported as missing', async () => {
+  const {store, editor, folderId, noteId} = await startEditor();
+  await store.notes.trashNotes([{id: noteId, folderId}]);
+  await editor.open({noteId});
+  expect(editor.is_missing).toBe(true);
+});
+
+test('a photo is loaded from the data directory after that has moved', async () => {
+  const oldDirectory = createTemporaryDirectory();
+  const newDirectory = createTemporaryDirectory();
+  const oldStore = await startStore(createTestServices(oldDirectory));
+  const noteId = await oldStore.notes.createNote({
+    folderId: await createTestFolder(oldStore.db),
+    bodyHtml: '<img data-attachment-id="photo">',
+    attachments: [PHOTO],
+  });
+  await stopStore(oldStore);
+  renameSync(oldDirectory, newDirectory);
+
+  const store = await startStore(createTestServices(newDirectory));
+  const {view} = connectPage(store);
+  await store.editor.open({noteId});
+  expect(view.dom.querySelector('figure img').src).toContain(newDirectory);
+});

@@ -1,0 +1,42 @@
+import {getNote} from '../../src/db/note_records';
+import {decodeMessage, encodeMessage} from '../../src/editor/messages';
+import {addCleanup} from './cleanup';
+import {createNotePage, typeText} from './editor_page';
+import {startStoreWithNote} from './locked_store';
+
+/** Connects a new page to `store`, as an editor host does. Returns its editor. */
+export function connectPage(store, shouldDeliver = () => true) {
+  const {page} = store.editor;
+  const notePage = createNotePage((type, fields) => {
+    if (shouldDeliver(fields)) {
+      page.receiveMessage(encodeMessage(type, fields));
+    }
+  });
+  page.setHost({
+    postMessage: json => notePage.handleMessage(decodeMessage(json)),
+    requestFocus() {},
+  });
+  page.connect();
+  addCleanup(() => store.editor.close());
+  return notePage.editor;
+}
+
+/** Starts a store that has one note and a connected page, with no note open. */
+export async function startEditor() {
+  const context = await startStoreWithNote();
+  const {store, noteId} = context;
+  const pageEditor = connectPage(store);
+  return {
+    ...context,
+    editor: store.editor,
+    pageEditor,
+    type: text => typeText(pageEditor, text),
+    readNote: (id = noteId) => getNote(store.db, id),
+  };
+}
+
+export async function startEditorOnNote() {
+  const context = await startEditor();
+  await context.editor.open({noteId: context.noteId});
+  return context;
+}
