@@ -1,11 +1,11 @@
 import {getIpAddressAsync} from 'expo-network';
-import TcpSocket from 'react-native-tcp-socket';
+import {createServer} from 'react-native-tcp-socket';
 
 // What expo-network reports without Wi-Fi.
 const UNSPECIFIED_ADDRESS = '0.0.0.0';
 
 export const tcp = {
-  createServer: TcpSocket.createServer,
+  createServer: onConnection => createServer(onConnection),
 
   async getLocalAddress() {
     const address = await getIpAddressAsync();

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {buildFolderRecordInsert} from '../db/archive_records';
+import {runBulkLoad} from '../db/bulk_load';
 import {buildNoteInserts} from '../db/note_inserts';
 import {cleanHtml} from '../rules/html/clean_html';
 import {UserError} from '../rules/user_error';
@@ -44,6 +45,25 @@ function sanitizeNote(note) {
   return {...sanitizeBody(note), versions: note.versions.map(sanitizeBody)};
 }
 
+async function loadNotes(files, {db, directory, chunkCount, onProgress}) {
+  async function buildChunkInserts(index) {
+    const chunkPath = `${directory}/${getChunkPath(index)}`;
+    const notes = await readRecords(files, chunkPath, NOTE_CHUNK_SCHEMA);
+    return buildNoteInserts(db, notes.map(sanitizeNote));
+  }
+
+  // SQLite has its own thread, so it stores one chunk while the next is parsed.
+  let statements = [];
+  for (let index = 0; index < chunkCount; index += 1) {
+    [statements] = await Promise.all([
+      buildChunkInserts(index),
+      insertRecords(db, statements),
+    ]);
+    onProgress(index / chunkCount);
+  }
+  await insertRecords(db, statements);
+}
+
 /**
  * Moves the records that were unpacked into `directory` into the empty `db`,
  * and returns the contents of library.json.
@@ -56,12 +76,14 @@ export async function loadRecords(files, {db, directory, onProgress}) {
   }
   await insertRecords(db, library.folders.map(buildFolderRecordInsert));
 
-  for (let index = 0; index < library.chunkCount; index += 1) {
-    const chunkPath = `${directory}/${getChunkPath(index)}`;
-    const notes = await readRecords(files, chunkPath, NOTE_CHUNK_SCHEMA);
-    await insertRecords(db, buildNoteInserts(db, notes.map(sanitizeNote)));
-    onProgress((index + 1) / library.chunkCount);
-  }
+  await runBulkLoad(db, () =>
+    loadNotes(files, {
+      db,
+      directory,
+      chunkCount: library.chunkCount,
+      onProgress,
+    }),
+  );
   await files.remove(libraryPath);
   await files.remove(`${directory}/${NOTES_DIRECTORY}`);
   return library;

@@ -22,19 +22,19 @@ import {buildIndexInserts} from './search_index';
 import {buildInsert, pickColumns} from './statements';
 
 function buildNoteRow(record, body, searchId) {
-  const note = {
-    ...NOTE_DEFAULTS,
-    ...pickColumns(record, NOTE_COLUMNS),
-    ...deriveBodyColumns(body),
-  };
-  return {
-    ...note,
-    ...deriveFieldColumns(note),
+  // Spreading this many properties is several times slower in a large import.
+  const note = Object.assign(
+    {},
+    NOTE_DEFAULTS,
+    pickColumns(record, NOTE_COLUMNS),
+    deriveBodyColumns(body),
+  );
+  return Object.assign(note, deriveFieldColumns(note), {
     tags: normalizeTags(note.tags),
     diaryDate: getDiaryDate(record),
     searchId,
     isIndexed: true,
-  };
+  });
 }
 
 function buildNoteStatements(record, searchId) {

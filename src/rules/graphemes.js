@@ -1,9 +1,15 @@
 import {graphemeSegments} from 'unicode-segmenter/grapheme';
 
+// Below the combining marks at U+0300, only CR LF forms a longer grapheme.
+const SINGLE_UNIT_GRAPHEMES_PATTERN = /^[\n -\u02ff]*$/;
+
 /** Returns the first `maxLength` user-perceived characters of `text`. */
 export function truncateText(text, maxLength) {
   if (text.length <= maxLength) {
     return text;
+  }
+  if (SINGLE_UNIT_GRAPHEMES_PATTERN.test(text.slice(0, maxLength + 1))) {
+    return text.slice(0, maxLength);
   }
   let graphemeCount = 0;
   for (const {index} of graphemeSegments(text)) {

@@ -14,6 +14,7 @@ const TERM_PATTERN = new RegExp(
   `(${WORD_CHARACTER}+(?:\\+\\+|#(?![a-z0-9]))?)|([${UNSPACED_RANGES}]+)|[\\p{P}\\p{S}]`,
   'gu',
 );
+const RUN_PATTERN = new RegExp(`[${UNSPACED_RANGES}]+`, 'gu');
 const EMOJI_PATTERN = /\p{So}/u;
 const ASCII_PUNCTUATION_PATTERN = /[!-/:-@[-`{-~]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
@@ -37,16 +38,12 @@ function splitIntoBigrams(run) {
 
 /** Returns the space-separated tokens under which `text` is indexed. */
 export function tokenizeText(text) {
-  const uniqueTokens = new Set();
-  const runTokens = [];
-  for (const [term, , run] of foldText(text).matchAll(TERM_PATTERN)) {
-    if (run) {
-      runTokens.push(splitIntoBigrams(run).join(' '));
-    } else {
-      uniqueTokens.add(term);
-    }
-  }
-  return escapePunctuation([...uniqueTokens, ...runTokens].join(' '));
+  const foldedText = foldText(text);
+  // match, unlike matchAll, allocates nothing per word but the word.
+  const terms = foldedText.replace(RUN_PATTERN, ' ').match(TERM_PATTERN);
+  const runs = foldedText.match(RUN_PATTERN) ?? [];
+  const runTokens = runs.map(run => splitIntoBigrams(run).join(' '));
+  return escapePunctuation([...new Set(terms), ...runTokens].join(' '));
 }
 
 /** Returns the token that matches exactly one tag and no note text. */
