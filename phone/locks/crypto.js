@@ -14,34 +14,29 @@ function concatBytes(chunks) {
   return bytes;
 }
 
-/** `cryptoModule` has the API of node:crypto, as quick-crypto does. */
-export function createCrypto(cryptoModule) {
+/** `getModule` returns an implementation of the node:crypto API. */
+export function createCrypto(getModule) {
   return {
-    getRandomBytes: length => new Uint8Array(cryptoModule.randomBytes(length)),
+    getRandomBytes: length => new Uint8Array(getModule().randomBytes(length)),
 
     deriveKey(password, salt, {N, r, p}) {
       // scrypt needs slightly more than 128 * N * r bytes.
       const options = {N, r, p, maxmem: 256 * N * r};
       return new Promise((resolve, reject) =>
-        cryptoModule.scrypt(
-          password,
-          salt,
-          KEY_LENGTH,
-          options,
-          (error, key) =>
-            error ? reject(error) : resolve(new Uint8Array(key)),
+        getModule().scrypt(password, salt, KEY_LENGTH, options, (error, key) =>
+          error ? reject(error) : resolve(new Uint8Array(key)),
         ),
       );
     },
 
     computeSha256: async bytes =>
-      new Uint8Array(cryptoModule.createHash('sha256').update(bytes).digest()),
+      new Uint8Array(getModule().createHash('sha256').update(bytes).digest()),
 
     isEqualInConstantTime: (a, b) =>
-      a.length === b.length && cryptoModule.timingSafeEqual(a, b),
+      a.length === b.length && getModule().timingSafeEqual(a, b),
 
     async encrypt(key, nonce, plaintext, associatedData) {
-      const cipher = cryptoModule.createCipheriv(CIPHER_NAME, key, nonce);
+      const cipher = getModule().createCipheriv(CIPHER_NAME, key, nonce);
       if (associatedData) {
         cipher.setAAD(associatedData);
       }
@@ -53,7 +48,7 @@ export function createCrypto(cryptoModule) {
     },
 
     async decrypt(key, nonce, ciphertext, associatedData) {
-      const decipher = cryptoModule.createDecipheriv(CIPHER_NAME, key, nonce, {
+      const decipher = getModule().createDecipheriv(CIPHER_NAME, key, nonce, {
         authTagLength: TAG_LENGTH,
       });
       if (associatedData) {

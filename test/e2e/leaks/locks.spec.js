@@ -12,6 +12,7 @@ import {
   openApp,
   openTab,
   seedFolder,
+  setForeground,
   test,
 } from '../support/fixtures';
 import {longPress} from '../support/lists';
@@ -25,6 +26,8 @@ import {
   seedLockedFolder,
   seedPasscode,
 } from '../support/locks';
+import {chooseAttachSource, getPictures} from '../support/media';
+import {createPhoto} from '../support/photos';
 
 async function openSecretNote(page) {
   await getFolderCard(page, 'Diary').click();
@@ -161,4 +164,20 @@ test('both locks empty a new note, and unlocking returns to its last words', asy
   await expectNoLeak(page);
   await enterPasscode(page);
   await expect(getEditor(page)).toContainText(`Last ${SECRET_WORD}`);
+});
+
+test('a photo picker that Android reports as the background does not lock, but leaving afterwards does', async ({
+  page,
+}) => {
+  await seedLockedFolder(page);
+  await openSecretNote(page);
+  const fileChooserEvent = page.waitForEvent('filechooser');
+  await chooseAttachSource(page, 'Photo library');
+  const fileChooser = await fileChooserEvent;
+  await setForeground(page, false);
+  await fileChooser.setFiles(await createPhoto(page));
+  await setForeground(page, true);
+  await expect(getPictures(page, 'Photo')).toBeVisible();
+  await leaveAndReturn(page);
+  await expectNoLeak(page);
 });

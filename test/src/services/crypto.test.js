@@ -1,7 +1,7 @@
 import nodeCrypto from 'node:crypto';
 import {createCrypto} from '../../../phone/locks/crypto';
 
-const cryptoService = createCrypto(nodeCrypto);
+const cryptoService = createCrypto(() => nodeCrypto);
 const key = cryptoService.getRandomBytes(32);
 const nonce = cryptoService.getRandomBytes(12);
 

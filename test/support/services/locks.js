@@ -41,7 +41,7 @@ export function createLockServices() {
   return {
     appVisibility: createAppVisibility(),
     biometrics: createBiometrics(),
-    crypto: createCrypto(nodeCrypto),
+    crypto: createCrypto(() => nodeCrypto),
     keychain: createKeychain(),
   };
 }
