@@ -2,6 +2,8 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+const statementNames = new Map();
+
 export function createPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -16,10 +18,22 @@ export function createPool(databaseUrl, logger) {
   return pool;
 }
 
-/** Returns the first row, or null. `db` is a pool or a client. */
+/**
+ * Runs `sql`, which must be a constant, as a prepared statement, so that each
+ * connection parses it once. `db` is a pool or a client.
+ */
+export async function queryRows(db, sql, parameters) {
+  if (!statementNames.has(sql)) {
+    statementNames.set(sql, `statement_${statementNames.size}`);
+  }
+  const name = statementNames.get(sql);
+  const {rows} = await db.query({name, text: sql, values: parameters});
+  return rows;
+}
+
 export async function queryFirst(db, sql, parameters) {
-  const {rows} = await db.query(sql, parameters);
-  return rows[0] ?? null;
+  const [row = null] = await queryRows(db, sql, parameters);
+  return row;
 }
 
 export async function runTransaction(pool, task) {

@@ -78,7 +78,8 @@ export class ConnectionRepository {
    */
   async getConnection() {
     const row = await this.#query(
-      'SELECT * FROM cloud_connections WHERE user_id = $1 AND target = $2',
+      `SELECT account_id, account_name, encrypted_credentials
+       FROM cloud_connections WHERE user_id = $1 AND target = $2`,
     );
     const credentials = row && this.#decrypt(row.encrypted_credentials);
     return (

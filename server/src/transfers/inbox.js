@@ -1,4 +1,4 @@
-import {queryFirst} from '../db/pool.js';
+import {queryFirst, queryRows} from '../db/pool.js';
 import {INBOX_PAGE_SIZE} from '../limits.js';
 
 const SUMMARY_COLUMNS = `id, title, status,
@@ -7,12 +7,16 @@ const SUMMARY_COLUMNS = `id, title, status,
   round(extract(epoch FROM created_at) * 1000)::float8 AS "createdAt"`;
 
 /** Returns one page of waiting transfers, newest first, without payloads. */
-export async function listInbox(db, recipientId, cursor) {
+export async function listInbox(
+  db,
+  recipientId,
+  cursor = Number.MAX_SAFE_INTEGER,
+) {
   // One extra row tells whether there is another page.
-  const {rows} = await db.query(
+  const rows = await queryRows(
+    db,
     `SELECT serial, ${SUMMARY_COLUMNS} FROM transfers
-     WHERE recipient_id = $1 AND status = 'sent'
-       AND ($2::bigint IS NULL OR serial < $2)
+     WHERE recipient_id = $1 AND status = 'sent' AND serial < $2
      ORDER BY serial DESC LIMIT $3`,
     [recipientId, cursor, INBOX_PAGE_SIZE + 1],
   );

@@ -42,7 +42,7 @@ export function sendTransfer(pool, senderId, transfer) {
   }
   return runTransaction(pool, async db => {
     // Serializes one sender's requests, across instances, until the commit.
-    await db.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
+    await queryFirst(db, 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
       senderId,
     ]);
     const existing = await queryFirst(
