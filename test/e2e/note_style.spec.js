@@ -31,9 +31,6 @@ const FACES_BY_WORD = {
   both: {isBold: true, isItalic: true},
 };
 
-// getByRole would also match <html>.
-const getReader = page => page.locator('[role=document]');
-
 function setNoteFont(page, fontId) {
   return page.evaluate(
     font => window.tuckleaf.store.editor.session.changeFields({font}),
@@ -65,7 +62,7 @@ test('all four faces of every font load in Read-only', async ({page}) => {
     await setNoteFont(page, id);
     for (const [word, face] of Object.entries(FACES_BY_WORD)) {
       const {fontFamily} = getFontStyle(id, face);
-      const text = getReader(page).getByText(word, {exact: true});
+      const text = page.getByRole('article').getByText(word, {exact: true});
       await expect(text).toHaveCSS('font-family', fontFamily);
       expectedFamilies.push(fontFamily);
     }
@@ -167,6 +164,6 @@ test.describe('blue text on a yellow highlight', () => {
   test('follows the mode in Read-only', async ({page}) => {
     await chooseMenuItem(page, 'Read-only');
 
-    await expectColorsToFollowScheme(page, getReader(page));
+    await expectColorsToFollowScheme(page, page.getByRole('article'));
   });
 });

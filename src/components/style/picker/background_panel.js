@@ -3,6 +3,7 @@ import union from 'lodash/union';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {
   BACKGROUND_GROUPS,
   BACKGROUNDS,
@@ -65,7 +66,7 @@ export const BackgroundPanel = observer(function BackgroundPanel({
     }
   }
 
-  function handlePress(id) {
+  const handlePress = useLatestCallback(id => {
     if (!isAvailable(id)) {
       explainLimit('backgrounds');
     } else if (id === PHOTO_BUTTON_ID) {
@@ -73,20 +74,25 @@ export const BackgroundPanel = observer(function BackgroundPanel({
     } else {
       onChoose(id);
     }
-  }
+  });
 
   function renderChoice({id}) {
-    const onPress = () => handlePress(id);
     if (id === PHOTO_BUTTON_ID) {
-      return <PhotoButton hasPhoto={Boolean(photoId)} onPress={onPress} />;
+      return (
+        <PhotoButton
+          hasPhoto={Boolean(photoId)}
+          onPress={() => handlePress(id)}
+        />
+      );
     }
     return (
       <BackgroundTile
         themeId={id}
-        itemStyle={itemStyle}
+        color={itemStyle.color}
+        font={itemStyle.font}
         isAvailable={isAvailable(id)}
         isChecked={id === checkedId}
-        onPress={onPress}
+        onChoose={handlePress}
       />
     );
   }

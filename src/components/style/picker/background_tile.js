@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {getBackground} from '../../../theme/background';
 import {RADIUS} from '../../../theme/tokens';
@@ -13,12 +14,13 @@ import {useTileStyles} from './tile_styles';
 const SAMPLE_LINE_HEIGHT = 16;
 const SAMPLE_LINE_OFFSET = 8;
 
-export function BackgroundTile({
+export const BackgroundTile = memo(function BackgroundTile({
   themeId,
-  itemStyle: {color, font},
+  color,
+  font,
   isAvailable,
   isChecked,
-  onPress,
+  onChoose,
 }) {
   const styles = useTileStyles();
   const background = getBackground(themeId, useTheme().isDark, color);
@@ -27,15 +29,18 @@ export function BackgroundTile({
     <Choice
       label={isAvailable ? name : `${name}, Full only`}
       isChecked={isChecked}
-      onPress={onPress}>
+      onPress={() => onChoose(themeId)}>
       <View>
         {isChecked && <SelectionRing radius={RADIUS.control} />}
         <View style={styles.frame}>
-          <Backdrop
-            background={background}
-            lineHeight={SAMPLE_LINE_HEIGHT}
-            lineOffset={SAMPLE_LINE_OFFSET}
-          />
+          <View
+            style={background.tile ? styles.zoomedOutSample : styles.sample}>
+            <Backdrop
+              background={background}
+              lineHeight={SAMPLE_LINE_HEIGHT}
+              lineOffset={SAMPLE_LINE_OFFSET}
+            />
+          </View>
           <Text font={font} style={{color: ink}}>
             Aa
           </Text>
@@ -51,4 +56,4 @@ export function BackgroundTile({
       </Text>
     </Choice>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {Touchable} from '../../controls/touchable';
 import {useStores} from '../../hooks/use_stores';
 
@@ -6,6 +7,8 @@ export function Choice({isChecked, onPress, ...props}) {
   const {haptics} = useStores().services;
 
   function handlePress() {
+    // The keyboard hides the preview or most of the choices.
+    Keyboard.dismiss();
     haptics.trigger('selection');
     onPress();
   }

@@ -8,6 +8,7 @@ import {ChoiceRow} from './choice_row';
 
 // This many rows fit even a short sheet, so a choice in them needs no scrolling.
 const ALWAYS_VISIBLE_ROW_COUNT = 2;
+const DRAW_DISTANCE = 120;
 
 function buildRows(sections, columnCount) {
   return sections.flatMap(({title, choices}) =>
@@ -42,6 +43,7 @@ export function ChoiceGrid({
     <FlashList
       {...LIST_DEFAULTS}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       initialScrollIndex={initialScrollIndex}
       contentContainerStyle={styles.content}
       ListEmptyComponent={emptyState}

@@ -1,8 +1,9 @@
 import chunk from 'lodash/chunk';
 import {observer} from 'mobx-react';
-import {lazy, Suspense, useEffect, useRef} from 'react';
+import {lazy, Suspense, useDeferredValue, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import useLatestCallback from 'use-latest-callback';
 import {addRecentColor, NAMED_COLORS} from '../../../theme/colors';
 import {MARGIN, TOUCH_TARGET} from '../../../theme/tokens';
 import {useStores} from '../../hooks/use_stores';
@@ -30,6 +31,8 @@ export const ColorPanel = observer(function ColorPanel({
   const {settings} = useStores();
   const chosenColorRef = useRef(null);
   const columnCount = getSwatchColumnCount(width);
+  // The spectrum is slow to render, so it follows the swatches' frame.
+  const spectrumColor = useDeferredValue(itemStyle.color, null);
 
   // Only the final colour becomes a recent one, not each one tried on the way.
   useEffect(
@@ -44,17 +47,17 @@ export const ColorPanel = observer(function ColorPanel({
     [settings],
   );
 
-  function chooseColor(color) {
+  const chooseColor = useLatestCallback(color => {
     chosenColorRef.current = color;
     onChoose(color);
-  }
+  });
 
   const renderSwatch = ({name, hex}) => (
     <ColorSwatch
-      label={name}
+      name={name}
       color={hex}
       isChecked={hex === checkedId}
-      onPress={() => chooseColor(hex)}
+      onChoose={chooseColor}
     />
   );
 
@@ -85,7 +88,9 @@ export const ColorPanel = observer(function ColorPanel({
         onFocusChange={onInputFocusChange}
       />
       <Suspense>
-        <ColorSpectrum color={itemStyle.color} onChange={chooseColor} />
+        {spectrumColor && (
+          <ColorSpectrum color={spectrumColor} onChange={chooseColor} />
+        )}
       </Suspense>
     </KeyboardAwareScrollView>
   );

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import ColorPicker, {HueSlider, Panel1} from 'reanimated-color-picker';
 import {parseHexColor} from '../../../theme/colors';
@@ -5,7 +6,7 @@ import {GAP, RADIUS} from '../../../theme/tokens';
 
 const HUE_SLIDER_THICKNESS = 32;
 
-export function ColorSpectrum({color, onChange}) {
+export const ColorSpectrum = memo(function ColorSpectrum({color, onChange}) {
   return (
     <ColorPicker
       value={color}
@@ -19,7 +20,7 @@ export function ColorSpectrum({color, onChange}) {
       <HueSlider accessibilityLabel="Hue" style={styles.hueSlider} />
     </ColorPicker>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picker: {gap: GAP},

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import {memo} from 'react';
 import {getPalette} from '../../../theme/palette';
 import {TOUCH_TARGET} from '../../../theme/tokens';
 import {Icon} from '../../controls/icon';
@@ -8,15 +9,21 @@ import {SelectionRing} from './selection_ring';
 
 const SWATCH_RADIUS = TOUCH_TARGET / 2;
 
-export function ColorSwatch({color, isChecked, ...props}) {
+export const ColorSwatch = memo(function ColorSwatch({
+  name,
+  color,
+  isChecked,
+  onChoose,
+}) {
   const {isDark} = useTheme();
   const styles = useStyles();
   const palette = isChecked && getPalette(color, isDark);
   return (
     <Choice
+      label={name}
       isChecked={isChecked}
       style={[styles.swatch, {backgroundColor: color}]}
-      {...props}>
+      onPress={() => onChoose(color)}>
       {isChecked && (
         <>
           <SelectionRing radius={SWATCH_RADIUS} color={palette.shade} />
@@ -25,7 +32,7 @@ export function ColorSwatch({color, isChecked, ...props}) {
       )}
     </Choice>
   );
-}
+});
 
 const useStyles = createThemedStyles(theme => ({
   swatch: {

@@ -1,11 +1,7 @@
 import {FONT_GROUPS, SELECTABLE_FONTS} from '../../../theme/fonts';
-import {RADIUS} from '../../../theme/tokens';
-import {Text} from '../../controls/text';
-import {createThemedStyles} from '../../hooks/use_theme';
-import {Choice} from './choice';
 import {ChoiceGrid} from './choice_grid';
 import {getColumnCount} from './choice_row';
-import {SelectionRing} from './selection_ring';
+import {FontTile} from './font_tile';
 
 const MIN_TILE_WIDTH = 136;
 
@@ -15,43 +11,18 @@ const FONT_SECTIONS = Object.entries(FONT_GROUPS).map(([groupId, {name}]) => ({
 }));
 
 export function FontPanel({checkedId, width, onChoose}) {
-  const styles = useStyles();
-
-  function renderFont({id, name}) {
-    const isChecked = id === checkedId;
-    return (
-      <Choice
-        label={name}
-        isChecked={isChecked}
-        style={[styles.tile, isChecked && styles.checkedTile]}
-        onPress={() => onChoose(id)}>
-        {isChecked && <SelectionRing radius={RADIUS.control} />}
-        <Text font={id} style={styles.name}>
-          {name}
-        </Text>
-      </Choice>
-    );
-  }
-
   return (
     <ChoiceGrid
       sections={FONT_SECTIONS}
       columnCount={getColumnCount(width, MIN_TILE_WIDTH)}
       checkedId={checkedId}
-      renderChoice={renderFont}
+      renderChoice={font => (
+        <FontTile
+          font={font}
+          isChecked={font.id === checkedId}
+          onChoose={onChoose}
+        />
+      )}
     />
   );
 }
-
-const useStyles = createThemedStyles(theme => ({
-  tile: {
-    flexGrow: 1,
-    minHeight: 54,
-    justifyContent: 'center',
-    padding: 4,
-    borderRadius: RADIUS.control,
-    backgroundColor: theme.sunken,
-  },
-  checkedTile: {backgroundColor: theme.accentTint},
-  name: {textAlign: 'center'},
-}));

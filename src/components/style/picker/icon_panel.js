@@ -1,13 +1,12 @@
 import {useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {searchIcons} from '../../../theme/icons/icon_search';
-import {MARGIN, RADIUS, TOUCH_TARGET} from '../../../theme/tokens';
+import {MARGIN, TOUCH_TARGET} from '../../../theme/tokens';
 import {SearchField} from '../../controls/search_field';
 import {Text} from '../../controls/text';
-import {createThemedStyles} from '../../hooks/use_theme';
-import {ItemIcon} from '../item_icon';
-import {Choice} from './choice';
 import {ChoiceGrid} from './choice_grid';
 import {getColumnCount} from './choice_row';
+import {IconTile} from './icon_tile';
 
 const MIN_TILE_WIDTH = TOUCH_TARGET + 4;
 
@@ -18,26 +17,8 @@ export function IconPanel({
   onChoose,
   onInputFocusChange,
 }) {
-  const styles = useStyles();
   const [query, setQuery] = useState('');
   const sections = useMemo(() => searchIcons(query), [query]);
-
-  function renderIcon({id, name}) {
-    const isChecked = id === checkedId;
-    return (
-      <Choice
-        label={name}
-        isChecked={isChecked}
-        style={[styles.tile, isChecked && {backgroundColor: palette.base}]}
-        onPress={() => onChoose(id)}>
-        <ItemIcon
-          icon={id}
-          size={22}
-          color={isChecked ? palette.onBase : undefined}
-        />
-      </Choice>
-    );
-  }
 
   return (
     <>
@@ -54,7 +35,14 @@ export function IconPanel({
         sections={sections}
         columnCount={getColumnCount(width, MIN_TILE_WIDTH)}
         checkedId={query ? undefined : checkedId}
-        renderChoice={renderIcon}
+        renderChoice={icon => (
+          <IconTile
+            icon={icon}
+            palette={palette}
+            isChecked={icon.id === checkedId}
+            onChoose={onChoose}
+          />
+        )}
         emptyState={
           <Text tone="muted" style={styles.emptyMessage}>
             No icon matches. Try another word, or type any emoji.
@@ -65,14 +53,7 @@ export function IconPanel({
   );
 }
 
-const useStyles = createThemedStyles(theme => ({
+const styles = StyleSheet.create({
   search: {marginHorizontal: MARGIN, marginVertical: 4},
-  tile: {
-    height: 50,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-    backgroundColor: theme.sunken,
-  },
   emptyMessage: {padding: MARGIN, textAlign: 'center'},
-}));
+});

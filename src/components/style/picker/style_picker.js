@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
+import useLatestCallback from 'use-latest-callback';
 import {GAP, MARGIN, MAX_COLUMN_WIDTH} from '../../../theme/tokens';
 import {SegmentedControl} from '../../controls/segmented_control';
 import {useWindowLayout} from '../../hooks/use_window_layout';
@@ -51,6 +52,13 @@ export function StylePicker({
     fields.includes('fontSize') &&
     (field === 'font' || (field === 'themeId' && !isShort));
 
+  // Stable, so that a choice re-renders two tiles and not all of them.
+  const changeStyle = useLatestCallback(onChange);
+  const chooseValue = useCallback(
+    value => changeStyle({[field]: value}),
+    [changeStyle, field],
+  );
+
   function selectTab(nextField) {
     setField(nextField);
     setInputFocused(false);
@@ -80,7 +88,7 @@ export function StylePicker({
           checkedId={mixedFields.includes(field) ? undefined : itemStyle[field]}
           width={panelWidth}
           canUsePhoto={canUsePhoto}
-          onChoose={value => onChange({[field]: value})}
+          onChoose={chooseValue}
           onInputFocusChange={setInputFocused}
         />
         {showsSize && (

@@ -12,10 +12,16 @@ export const useTileStyles = createThemedStyles(theme => ({
     borderColor: theme.line,
     borderRadius: RADIUS.control,
   },
+  sample: {position: 'absolute', inset: 0},
+  // At full size, a tile would show only one motif of a pattern.
+  zoomedOutSample: {
+    position: 'absolute',
+    inset: '-34%',
+    transform: [{scale: 0.6}],
+  },
   emptyFrame: {borderStyle: 'dashed', borderColor: theme.muted},
   cornerIcon: {position: 'absolute', top: 5, right: 5},
   caption: {
-    marginHorizontal: -4,
     paddingTop: 4,
     fontSize: 12,
     textAlign: 'center',
