@@ -3,12 +3,8 @@ import {addDisposer, types} from 'mobx-state-tree';
 import {MediaPermissions} from './media/MediaPermissions';
 import {PhotoImport} from './media/PhotoImport';
 import {PinSearch} from './media/PinSearch';
+import {printNote, sendNoteByMail, sendNoteBySms} from './media/note_sharing';
 import {writePictureFiles} from './media/picture_files';
-
-const SKETCH_MODEL_LOADERS = {
-  drawing: async () => (await import('./media/DrawingSketch')).DrawingSketch,
-  map: async () => (await import('./media/MapSketch')).MapSketch,
-};
 
 /** Pictures coming into notes, and notes going out to mail, SMS and print. */
 export const MediaStore = PhotoImport.named('MediaStore')
@@ -31,13 +27,8 @@ export const MediaStore = PhotoImport.named('MediaStore')
   }))
   .actions(self => {
     /** Shows a failure. Resolves to true on success. */
-    function runShareCommand(commandName, noteId) {
-      return self.root.toasts.reportFailure(
-        import('./media/note_sharing').then(commands =>
-          commands[commandName](self.root, noteId),
-        ),
-      );
-    }
+    const runCommand = (command, noteId) =>
+      self.root.toasts.reportFailure(command(self.root, noteId));
 
     return {
       afterAttach() {
@@ -49,22 +40,9 @@ export const MediaStore = PhotoImport.named('MediaStore')
         );
       },
 
-      sendNoteByMail: noteId => runShareCommand('sendNoteByMail', noteId),
-      sendNoteBySms: noteId => runShareCommand('sendNoteBySms', noteId),
-      printNote: noteId => runShareCommand('printNote', noteId),
-
-      /** Resolves to an empty drawing or map, or to that of `attachment`. */
-      async createSketch(kind, attachment) {
-        const Model = await SKETCH_MODEL_LOADERS[kind]();
-        const sketch = Model.create(
-          {source_attachment_id: attachment?.id},
-          self.services,
-        );
-        if (attachment) {
-          sketch.loadAttachment(attachment);
-        }
-        return sketch;
-      },
+      sendNoteByMail: noteId => runCommand(sendNoteByMail, noteId),
+      sendNoteBySms: noteId => runCommand(sendNoteBySms, noteId),
+      printNote: noteId => runCommand(printNote, noteId),
 
       /** Resolves to a new attachment with a snapshot of the mounted `svg`. */
       async saveSketch(sketch, svg) {

@@ -2,6 +2,8 @@ import {requestPosition} from '../../../src/utils/request_position';
 import {getFlag} from '../../flags';
 import {images} from './images';
 import {photos} from './photos';
+import {printHtml} from './print';
+import {showSms} from './sms';
 
 const isGranted = async name =>
   getFlag(`${name}Permission`, 'granted') === 'granted';
@@ -17,8 +19,8 @@ export function createMediaServices() {
     },
     sharing: {
       composeMail: async mail => (await import('./mail')).downloadMail(mail),
-      composeSms: async sms => (await import('./sms')).showSms(sms),
-      print: async job => (await import('./print')).printHtml(job),
+      composeSms: showSms,
+      print: printHtml,
     },
     network: {isOnline: async () => navigator.onLine},
   };

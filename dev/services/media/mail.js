@@ -1,6 +1,7 @@
 import {Buffer} from 'buffer';
 import {createMimeMessage} from 'mimetext/browser';
 import {getImageMimeType} from '../../../src/rules/attachments';
+import {downloadBlob} from '../browser_files';
 import {files as fileService} from '../platform/files';
 
 const SENDER_ADDRESS = 'me@tuckleaf.invalid';
@@ -27,10 +28,8 @@ export async function downloadMail({subject, html, files}) {
       data: encodeBody(await fileService.readBytes(path)),
     });
   }
-  const link = document.createElement('a');
-  link.download = 'note.eml';
-  link.href = URL.createObjectURL(
+  downloadBlob(
+    'note.eml',
     new Blob([message.asRaw()], {type: 'message/rfc822'}),
   );
-  link.click();
 }

@@ -1,17 +1,4 @@
-function chooseFiles(source, isMultiple) {
-  const input = document.createElement('input');
-  Object.assign(input, {type: 'file', accept: 'image/*'});
-  if (source === 'camera') {
-    input.setAttribute('capture', 'environment');
-  } else {
-    input.multiple = isMultiple;
-  }
-  return new Promise(resolve => {
-    input.onchange = () => resolve([...input.files]);
-    input.oncancel = () => resolve([]);
-    input.click();
-  });
-}
+import {chooseFiles} from '../browser_files';
 
 /** Loading an image reads its dimensions without decoding its pixels. */
 async function describeFile(file) {
@@ -29,7 +16,14 @@ async function describeFile(file) {
 }
 
 export const photos = {
-  pick: async (source, {isMultiple}) =>
-    Promise.all((await chooseFiles(source, isMultiple)).map(describeFile)),
+  async pick(source, {isMultiple}) {
+    const files = await chooseFiles({
+      accept: 'image/*',
+      ...(source === 'camera'
+        ? {capture: 'environment'}
+        : {multiple: isMultiple}),
+    });
+    return Promise.all(files.map(describeFile));
+  },
   discard: async url => URL.revokeObjectURL(url),
 };

@@ -1,3 +1,4 @@
+/** Opens the browser's print dialog on `html`, from a hidden frame. */
 export async function printHtml({html}) {
   const frame = Object.assign(document.createElement('iframe'), {
     hidden: true,
@@ -5,7 +6,6 @@ export async function printHtml({html}) {
   });
   document.body.append(frame);
   await new Promise(resolve => frame.addEventListener('load', resolve));
-  // In Chromium, print() returns when the dialog has closed.
+  frame.contentWindow.onafterprint = () => setTimeout(() => frame.remove());
   frame.contentWindow.print();
-  frame.remove();
 }

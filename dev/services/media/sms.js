@@ -8,7 +8,8 @@ function createElement(tagName, properties) {
 export async function showSms({text, files}) {
   const dialog = createElement('dialog', {
     ariaLabel: 'Text message',
-    style: 'width: 320px; border: 0; border-radius: 16px; font: 15px system-ui',
+    style:
+      'width: 280px; box-shadow: 0 0 0 100vmax #0006; border: 0; border-radius: 16px; font: 15px system-ui',
   });
   dialog.append(
     createElement('h3', {textContent: 'A phone would send this text message'}),

@@ -1,10 +1,7 @@
-import {lazy, useCallback} from 'react';
+import {useCallback} from 'react';
 import {useStores} from '../hooks/use_stores';
+import {PictureViewer} from './picture_viewer';
 import {useSketchEditor} from './use_sketch_editor';
-
-const PictureViewer = lazy(async () => ({
-  default: (await import('./picture_viewer')).PictureViewer,
-}));
 
 /**
  * Returns `openPicture(attachment, {canEdit})`, which resolves to undefined,

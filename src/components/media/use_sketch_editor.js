@@ -1,10 +1,10 @@
 import {lazy, useMemo} from 'react';
+import {createSketch} from '../../stores/media/create_sketch';
 import {useStores} from '../hooks/use_stores';
+import {DrawingEditor} from '../sketch/drawing_editor';
 
 const EDITORS = {
-  drawing: lazy(async () => ({
-    default: (await import('../sketch/drawing_editor')).DrawingEditor,
-  })),
+  drawing: DrawingEditor,
   map: lazy(async () => ({
     default: (await import('../map/map_editor')).MapEditor,
   })),
@@ -12,7 +12,7 @@ const EDITORS = {
 
 /** Both returned functions resolve to the saved attachment, or to null. */
 export function useSketchEditor(noteId) {
-  const {editor, media, sheets, toasts} = useStores();
+  const {editor, media, services, sheets, toasts} = useStores();
   return useMemo(() => {
     async function resumeSketch(sketch) {
       const attachment = await sheets.open(EDITORS[sketch.kind], {sketch});
@@ -30,7 +30,9 @@ export function useSketchEditor(noteId) {
 
     async function openSketch(kind, attachment) {
       try {
-        return await resumeSketch(await media.createSketch(kind, attachment));
+        return await resumeSketch(
+          await createSketch(services, kind, attachment),
+        );
       } catch (error) {
         toasts.showError(error);
         return null;
@@ -38,5 +40,5 @@ export function useSketchEditor(noteId) {
     }
 
     return {openSketch, resumeSketch};
-  }, [editor, media, noteId, sheets, toasts]);
+  }, [editor, media, noteId, services, sheets, toasts]);
 }
