@@ -4,6 +4,7 @@
 //   openNote       {sessionId, noteType, title, bodyHtml, pictures}
 //   closeNote      {}
 //   runCommand     {name, argument}
+//   flush          {}
 //   resendText     {}
 //   setAppearance  {css}
 //   addFontFace    {family, base64, isBold, isItalic}
@@ -11,6 +12,7 @@
 // From the page, each with the `sessionId` of its note:
 //   changeText     {revision, title, bodyPatch}
 //   changeState    {state}
+//   finishFlush    {}
 //   copy           {html, text}
 //   showNotice     {message}
 //   request        {name: 'openPicture' | 'editLink' | 'find', argument}

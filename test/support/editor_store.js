@@ -4,14 +4,15 @@ import {addCleanup} from './cleanup';
 import {createNotePage, typeText} from './editor_page';
 import {startStoreWithNote} from './locked_store';
 
-/** Connects a new page to `store`, as an editor host does. Returns its editor. */
-export function connectPage(store, shouldDeliver = () => true) {
+/**
+ * Connects a new page to `store`, as an editor host does, and returns its editor.
+ * `transport` can delay or drop each of the page's messages.
+ */
+export function connectPage(store, transport = deliver => deliver()) {
   const {page} = store.editor;
-  const notePage = createNotePage((type, fields) => {
-    if (shouldDeliver(fields)) {
-      page.receiveMessage(encodeMessage(type, fields));
-    }
-  });
+  const notePage = createNotePage((type, fields) =>
+    transport(() => page.receiveMessage(encodeMessage(type, fields)), fields),
+  );
   page.setHost({
     postMessage: json => notePage.handleMessage(decodeMessage(json)),
     requestFocus() {},

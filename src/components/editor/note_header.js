@@ -13,12 +13,15 @@ import {IconBadge} from '../style/icon_badge';
 import {NoteActions} from './note_actions';
 import {NoteMenuButton} from './note_menu_button';
 import {SaveStatus} from './save_status';
+import {useSaveBeforeLeaving} from './use_save_before_leaving';
 
 export const NoteHeader = observer(function NoteHeader({session, noteStyle}) {
   const {background, color, icon} = noteStyle;
   const {commands} = useStores().editor;
   const {isShort} = useWindowLayout();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  useSaveBeforeLeaving(session);
+
   const footer = (
     <View style={CENTERED_COLUMN}>
       {session.save_error && (

@@ -63,9 +63,11 @@ export function useMenuActions(session) {
       }
       session.changeFields({folderId});
       if (locks.isLocked(folderId)) {
+        editor.close();
         navigation.goBack();
+      } else {
+        editor.setFolderId(folderId);
       }
-      editor.setFolderId(folderId);
     },
 
     async trashNote() {

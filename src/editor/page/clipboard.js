@@ -42,6 +42,16 @@ function createEventHandlers(editor) {
       event.preventDefault();
       pasteContent(editor, readTransfer(event.clipboardData));
     },
+    // An Android keyboard's own clipboard inserts text without a paste event.
+    beforeinput(view, event) {
+      if (
+        event.inputType === 'insertText' &&
+        event.data?.trim().includes('\n')
+      ) {
+        event.preventDefault();
+        pasteContent(editor, {text: event.data});
+      }
+    },
     drop(view, event) {
       const target = view.posAtCoords({
         left: event.clientX,

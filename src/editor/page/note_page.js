@@ -49,6 +49,7 @@ export class NotePage {
       setAppearance,
       openNote: note => this.#openNote(note),
       closeNote: () => this.#openNote(NO_NOTE),
+      flush: () => this.#send('finishFlush'),
       resendText: () => this.#sendText(''),
       runCommand: ({name, argument}) => runCommand(this.editor, name, argument),
     };

@@ -1,9 +1,12 @@
 // Prepares a body for Read-only, which draws only the rows near the screen.
-import {DOMParser, XMLSerializer} from '@xmldom/xmldom';
+import {DOMParser, onErrorStopParsing, XMLSerializer} from '@xmldom/xmldom';
 import {findLinks} from '../text_links';
 
 function parseElement(html) {
-  return new DOMParser().parseFromString(html, 'text/html').documentElement;
+  return new DOMParser({onError: onErrorStopParsing}).parseFromString(
+    html,
+    'text/html',
+  ).documentElement;
 }
 
 const serialize = node => new XMLSerializer().serializeToString(node);

@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+import {when} from 'mobx';
 import {
   decodeMessage,
   encodeMessage,
@@ -8,11 +10,14 @@ import {getAttachmentLabel} from '../../rules/attachments';
 import {getFontFaces} from '../../theme/fonts';
 import {BaseModel} from './BaseModel';
 
+const FLUSH_TIMEOUT_MS = 2000;
+
 /** The app's end of the connection to the editor page. */
 export const EditorPage = BaseModel.named('EditorPage')
   .volatile(() => ({
     host: null,
     is_ready: false,
+    is_flushing: false,
     session_id: 0,
     revision: 0,
     state: INITIAL_PAGE_STATE,
@@ -51,6 +56,9 @@ export const EditorPage = BaseModel.named('EditorPage')
         self.revision = revision;
         const bodyHtml = applyPatch(self.session.text.bodyHtml, bodyPatch);
         self.session.changeText({title, bodyHtml});
+      },
+      finishFlush() {
+        self.is_flushing = false;
       },
       changeState({state}) {
         self.state = state;
@@ -118,6 +126,15 @@ export const EditorPage = BaseModel.named('EditorPage')
           self.host.requestFocus();
         }
         post('runCommand', {name, argument});
+      },
+
+      /** Resolves once the page has reported every edit, or has stopped answering. */
+      flush() {
+        self.is_flushing = self.is_ready && self.session !== null;
+        post('flush');
+        return when(() => !self.is_flushing, {timeout: FLUSH_TIMEOUT_MS}).catch(
+          noop,
+        );
       },
 
       addRequest(request) {

@@ -1,6 +1,9 @@
+import {devices} from '@playwright/test';
 import {
   expectBodyHtml,
   focusBodyEnd,
+  getEditor,
+  getTitle,
   goBack,
   openFolderWithNotes,
   openSeededNote,
@@ -73,4 +76,25 @@ test('composing over a selection leaves its picture', async ({page}) => {
   await inputMethod.compose('か', 'かい');
   await inputMethod.commit('会');
   await expectBodyHtml(page, `<p>会</p>${picture}`);
+});
+
+// On Android, ProseMirror leaves Enter to the browser and reads the DOM change.
+test.describe('with Android’s user agent', () => {
+  test.use({userAgent: devices['Pixel 7'].userAgent});
+
+  test('Enter and the keyboard’s own clipboard make one item a line', async ({
+    page,
+  }) => {
+    await openFolderWithNotes(page, []);
+    await startNote(page, 'Checklist');
+    await getTitle(page).click();
+    await page.keyboard.type('Shop\nmilk\n');
+    await page.keyboard.insertText('eggs\nbread');
+    await expect(getTitle(page)).toHaveText('Shop');
+    await expect(getEditor(page).getByRole('listitem')).toHaveText([
+      'milk',
+      'eggs',
+      'bread',
+    ]);
+  });
 });

@@ -84,9 +84,17 @@ describe('saving', () => {
   test('a lost message does not corrupt the text', async () => {
     const {store, editor} = await startEditorOnNote();
     typeText(
-      connectPage(store, ({revision}) => revision !== 2),
+      connectPage(store, (deliver, {revision}) => revision !== 2 && deliver()),
       'Pay rent',
     );
+    expect(editor.session.text.bodyHtml).toBe('<p>Pay rent</p>');
+  });
+
+  test('a flush waits for the edits that are still crossing the bridge', async () => {
+    const {store, editor} = await startEditorOnNote();
+    const pageEditor = connectPage(store, deliver => setTimeout(deliver, 50));
+    typeText(pageEditor, 'Pay rent');
+    await editor.page.flush();
     expect(editor.session.text.bodyHtml).toBe('<p>Pay rent</p>');
   });
 

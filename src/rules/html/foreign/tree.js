@@ -69,7 +69,7 @@ function isRendered({name, attributes, style}) {
 /** Google Docs marks all text as preformatted, but breaks lines only by <br>. */
 function removeGoogleDocsIndentation(html) {
   return html.includes('id="docs-internal-guid-')
-    ? html.replace(/\n\t*/g, '')
+    ? html.replace(/\n( +$|\t*)/gm, '')
     : html;
 }
 

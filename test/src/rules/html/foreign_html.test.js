@@ -49,6 +49,11 @@ describe('text', () => {
       '<p>a<br><br>  b</p>',
     ],
     ['exponents', '10<sup>-3</sup> of H<sub>2</sub>O', '<p>10⁻³ of H₂O</p>'],
+    [
+      'indented source from Google Docs',
+      '<b id="docs-internal-guid-1" style="font-weight:normal">\n\t<i style="white-space:pre-wrap">\n\t\ta\n\t</i>\n\t.\n</b>\n  \n',
+      '<p><em>a</em>.</p>',
+    ],
     ['a minor heading', '<h5><b>Small</b></h5>', '<h3>Small</h3>'],
     ['hidden text', '<p>a<span style="display:none">b</span></p>', '<p>a</p>'],
     [
