@@ -14,6 +14,9 @@ import {Screen} from '../../components/layout/screen';
 import {LockedFoldersNotice} from '../../components/locks/locked_folders_notice';
 import {useNoteMenu} from '../../components/notes/use_note_menu';
 
+// Every tap on the grid replaces the list, so few rows are drawn off screen.
+const DRAW_DISTANCE = 100;
+
 export const CalendarScreen = observer(function CalendarScreen() {
   const {calendar, folders} = useStores();
   const {isLandscape, isWide} = useWindowLayout();
@@ -35,6 +38,7 @@ export const CalendarScreen = observer(function CalendarScreen() {
         <View style={styles.column}>
           <PagedList
             query={calendar.day_notes}
+            drawDistance={DRAW_DISTANCE}
             ListHeaderComponent={
               <>
                 {!hasTwoColumns && (
