@@ -32,7 +32,7 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  testMatch: ['<rootDir>/test/{native,src}/**/*.test.js'],
+  testMatch: ['<rootDir>/test/{dev,native,src}/**/*.test.js'],
   moduleNameMapper,
   transform: {
     '\\.m?js$': [
@@ -48,7 +48,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: [buildIgnorePattern(ESM_PACKAGES)],
+  transformIgnorePatterns: [buildIgnorePattern([...ESM_PACKAGES, '@faker-js'])],
 };
 
 // jest-expo adds the mocks of Expo's native modules to React Native's preset.

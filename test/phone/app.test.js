@@ -1,7 +1,10 @@
 // The only tests that render React Native's own components. They share one file
 // because each file loads the whole app again.
+import {readFile} from 'node:fs/promises';
+import {fileURLToPath} from 'node:url';
 import {screen, waitFor} from '@testing-library/react-native';
 import {AppState, Linking, NativeModules} from 'react-native';
+import {WebView} from 'react-native-webview';
 import {VIEW_LABELS} from '../../src/rules/folders';
 import {toWallDate} from '../../src/rules/wall_clock';
 import {
@@ -97,6 +100,16 @@ describe('folders', () => {
       screen.queryByText(TODO.title, {includeHiddenElements: true}),
     ).toBeNull();
   });
+});
+
+test('the editor page is preloaded from a file, behind Home', async () => {
+  await launchApp();
+  const webView = await waitFor(() => screen.UNSAFE_getByType(WebView));
+  const pageHtml = await readFile(
+    fileURLToPath(webView.props.source.uri),
+    'utf8',
+  );
+  expect(pageHtml).toContain('Content-Security-Policy');
 });
 
 describe('a note', () => {
