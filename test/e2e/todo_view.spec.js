@@ -78,3 +78,11 @@ test('a swipe reveals Delete', async ({page}) => {
 
   await expectTaskOrder(page, [0, 2]);
 });
+
+test('a to-do added to a long list scrolls into view', async ({page}) => {
+  await openTodos(page, 30);
+  await page.getByLabel('Add a to-do').fill('Newest');
+  await page.keyboard.press('Enter');
+
+  await expect(getNoteCell(page, 'Newest')).toBeInViewport();
+});

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {reaction} from 'mobx';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {useOpenNote} from '../editor/use_open_note';
 import {useStores} from '../hooks/use_stores';
 
@@ -10,7 +11,7 @@ export function useNotificationTaps() {
   const navigation = useNavigation();
   const openNote = useOpenNote();
 
-  const openReminder = useEffectEvent(({noteId}) => {
+  const openReminder = useLatestCallback(({noteId}) => {
     reminders.setTappedId(null);
     sheets.removeAll();
     if (noteId) {
@@ -30,6 +31,6 @@ export function useNotificationTaps() {
         reminder => reminder && openReminder(reminder),
         {fireImmediately: true},
       ),
-    [locks, reminders],
+    [locks, openReminder, reminders],
   );
 }

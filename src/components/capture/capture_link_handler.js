@@ -1,5 +1,6 @@
 import {when} from 'mobx';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {parseCaptureLink} from '../../rules/capture';
 import {useStores} from '../hooks/use_stores';
 import {useQuickMemo} from './use_quick_memo';
@@ -8,13 +9,13 @@ import {useQuickMemo} from './use_quick_memo';
 export function CaptureLinkHandler() {
   const root = useStores();
   const openQuickMemo = useQuickMemo();
-  const handleUrl = useEffectEvent(async url => {
+  const handleUrl = useLatestCallback(async url => {
     const initialValues = parseCaptureLink(url);
     if (initialValues) {
       await when(() => root.is_ready);
       openQuickMemo(initialValues);
     }
   });
-  useEffect(() => root.services.links.subscribe(url => handleUrl(url)), [root]);
+  useEffect(() => root.services.links.subscribe(handleUrl), [handleUrl, root]);
   return null;
 }

@@ -1,8 +1,9 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import {observer} from 'mobx-react';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import useLatestCallback from 'use-latest-callback';
 import {AddTodoRow} from '../capture/add_todo_row';
 import {TodoRow} from '../cells/todo_row';
 import {useLiveQuery} from '../hooks/use_live_query';
@@ -23,14 +24,14 @@ const getItemType = item => (isNote(item) ? 'note' : 'header');
 function useScrollToRevealedNote(listRef, items, noteId) {
   const index = items.findIndex(({id}) => id === noteId);
   const isLoaded = index !== -1;
-  const scrollToNote = useEffectEvent(() =>
+  const scrollToNote = useLatestCallback(() =>
     listRef.current.scrollToIndex({index, viewPosition: 0.5}),
   );
   useEffect(() => {
     if (isLoaded) {
       scrollToNote();
     }
-  }, [isLoaded, noteId]);
+  }, [isLoaded, noteId, scrollToNote]);
 }
 
 export const TodoView = observer(function TodoView({folder}) {

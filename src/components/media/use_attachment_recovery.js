@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {reaction} from 'mobx';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {useStores} from '../hooks/use_stores';
 import {useSketchEditor} from './use_sketch_editor';
 
@@ -16,7 +17,7 @@ export function useAttachmentRecovery(noteId, onAttach) {
   const isFocused = useIsFocused();
   const {resumeSketch} = useSketchEditor(noteId);
 
-  const resumeWork = useEffectEvent(async () => {
+  const resumeWork = useLatestCallback(async () => {
     const {attachments, sketch} = media.takeSuspendedWork(noteId);
     if (attachments) {
       onAttach(attachments, null);
@@ -40,6 +41,6 @@ export function useAttachmentRecovery(noteId, onAttach) {
         canResume => canResume && resumeWork(),
         {delay: RESUME_DELAY_MS, fireImmediately: true},
       ),
-    [app, isFocused, locks, media, noteId, sheets],
+    [app, isFocused, locks, media, noteId, resumeWork, sheets],
   );
 }

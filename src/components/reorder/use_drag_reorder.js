@@ -1,7 +1,8 @@
 import clamp from 'lodash/clamp';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import {useStores} from '../hooks/use_stores';
 
 const LONG_PRESS_MS = 300;
@@ -82,7 +83,7 @@ export function useDragReorder({listRef, rowCount, onReorder, onLongPress}) {
     }
   }
 
-  const updateDropIndex = useEffectEvent(() => {
+  const updateDropIndex = useLatestCallback(() => {
     if (!pointer.hasMoved) {
       return;
     }
@@ -103,7 +104,7 @@ export function useDragReorder({listRef, rowCount, onReorder, onLongPress}) {
       frameId = requestAnimationFrame(runFrame);
     });
     return () => cancelAnimationFrame(frameId);
-  }, [isDragging]);
+  }, [isDragging, updateDropIndex]);
 
   const gesture = usePanGesture({
     enabled: rowCount > 0,
