@@ -20,7 +20,7 @@ export function buildAppearanceCss(noteStyle, {fontScale, isMotionEnabled}) {
       --line-height: ${metrics.lineHeight}px;
       --title-font-size: ${metrics.titleFontSize}px;
       --title-line-height: ${metrics.titleLineHeight}px;
-      --title-background: ${metrics.titleBackground};
+      --mask-color: ${metrics.maskColor};
       --code-font-size: ${metrics.codeFontSize}px;
       --checkbox-size: ${metrics.checkboxSize}px;
       --list-indent: ${metrics.listIndent}px;

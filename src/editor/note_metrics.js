@@ -13,8 +13,7 @@ export function getNoteMetrics(noteStyle, fontScale = 1) {
   const {background, font} = noteStyle;
   const size = noteStyle.fontSize * fontScale;
   const lineHeight = getLineHeight(size);
-  // On ruled paper, padding would push text off the lines, and the lines would
-  // cross the title.
+  const fillColor = background.ink + FILL_ALPHA_HEX;
   const isRuled = Boolean(background.buildTile);
   const scaleFont = ratio => getOpticalSize(font, size * ratio);
   return {
@@ -30,14 +29,15 @@ export function getNoteMetrics(noteStyle, fontScale = 1) {
     codeFontSize: Math.round(size * 0.88),
     checkboxSize: Math.round(size * 1.15),
     listIndent: Math.round(size * 1.8),
+    // Padding would push text off ruled lines.
     itemPadding: isRuled ? 0 : Math.max(0, (TOUCH_TARGET - lineHeight) / 2),
     cellPadding: isRuled ? 0 : 4,
-    titleBackground: isRuled ? background.baseColor : 'transparent',
-    fillColor: background.ink + FILL_ALPHA_HEX,
-    // Opaque, so that it hides ruled lines.
-    codeBlockColor: formatHex(
-      blend([background.baseColor, background.ink + FILL_ALPHA_HEX]),
-    ),
+    // Ruled lines would cross the title, tables and code, so these cover them.
+    maskColor: isRuled ? background.baseColor : 'transparent',
+    codeBlockColor: isRuled
+      ? formatHex(blend([background.baseColor, fillColor]))
+      : fillColor,
+    fillColor,
     borderColor: background.ink + BORDER_ALPHA_HEX,
   };
 }

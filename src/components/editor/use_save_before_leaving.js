@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useStores} from '../hooks/use_stores';
 import {ConfirmSheet} from '../sheets/confirm_sheet';
 
@@ -16,33 +16,32 @@ const LEAVE_PROMPT = {
 export function useSaveBeforeLeaving(session) {
   const {editor, sheets} = useStores();
   const navigation = useNavigation();
-  const hasSaveError = session.save_error !== null;
 
-  async function saveAndLeave({data}) {
-    await editor.page.flush();
-    if (
-      (await session.save()) ||
-      (await sheets.open(ConfirmSheet, LEAVE_PROMPT))
-    ) {
-      navigation.dispatch(data.action);
-    }
-  }
+  const saveAndLeave = useCallback(
+    async ({data}) => {
+      await editor.page.flush();
+      if (
+        (await session.save()) ||
+        (await sheets.open(ConfirmSheet, LEAVE_PROMPT))
+      ) {
+        navigation.dispatch(data.action);
+      }
+    },
+    [editor, navigation, session, sheets],
+  );
 
   // This also cancels iOS's swipe, so it is on only after a failure.
-  usePreventRemove(hasSaveError, saveAndLeave);
+  usePreventRemove(session.save_error !== null, saveAndLeave);
 
   // A swipe keeps the WebView until it ends, but a button destroys it at once.
-  const interceptBackButton = useEffectEvent(event => {
-    if (event.data.action.type === 'GO_BACK' && !hasSaveError) {
-      event.preventDefault();
-      saveAndLeave(event);
-    }
-  });
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', event =>
-        interceptBackButton(event),
-      ),
-    [navigation],
+      navigation.addListener('beforeRemove', event => {
+        if (event.data.action.type === 'GO_BACK' && !event.defaultPrevented) {
+          event.preventDefault();
+          saveAndLeave(event);
+        }
+      }),
+    [navigation, saveAndLeave],
   );
 }

@@ -3,6 +3,7 @@ import {decodeMessage, encodeMessage} from '../messages';
 import {alignPatternBelowTitle} from './appearance';
 import {NotePage} from './note_page';
 import './page.css';
+import './checklist.css';
 
 const page = new NotePage(document.body, (type, fields) =>
   window.ReactNativeWebView.postMessage(encodeMessage(type, fields)),

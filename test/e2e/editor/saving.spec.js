@@ -100,7 +100,7 @@ test('a full disk is reported, and the text is stored once there is space', asyn
   await setDiskFull(page, true);
   await page.keyboard.type('Pay rent');
   await expect(page.getByRole('alert')).toContainText('storage is full');
-  await goBack(page);
+  await getButton(page, 'Back').click();
   await getButton(page, 'Stay here').click();
   await expect(getEditor(page)).toHaveText('Pay rent');
 
@@ -125,4 +125,18 @@ test('an earlier version is previewed and restored after the note closed', async
   await expect(page.getByRole('article')).toContainText('The whole speech');
   await getButton(page, 'Restore').click();
   await expectBodyHtml(page, '<p>The whole <em>speech</em></p>');
+});
+
+test('a note that is left unsaved is stored once there is space', async ({
+  page,
+}) => {
+  await openFolderWithNotes(page, []);
+  await startNote(page);
+  await setDiskFull(page, true);
+  await page.keyboard.type('Pay rent');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Leave anyway').click();
+  await expect(page.getByRole('status')).toContainText('will keep trying');
+  await setDiskFull(page, false);
+  await expect(getNoteCards(page)).toHaveCount(1);
 });

@@ -57,3 +57,12 @@ test('the app lock empties the editor and the find bar', async ({page}) => {
   await enterPasscode(page);
   await expect(getEditor(page)).toContainText(SECRET_WORD);
 });
+
+test('moving the open note into a locked folder closes it', async ({page}) => {
+  await openSeededNote(page, {bodyHtml: `<p>${SECRET_WORD}</p>`});
+  await seedLockedFolder(page);
+  await chooseMenuItem(page, 'Move');
+  await page.getByRole('radio', {name: 'Diary'}).click();
+  await page.getByRole('heading', {name: 'Work'}).waitFor();
+  await expectNoLeak(page);
+});

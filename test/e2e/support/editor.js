@@ -98,6 +98,8 @@ export function dispatchPaste(page, contentByType) {
   }, contentByType);
 }
 
-export function goBack(page) {
-  return getButton(page, 'Back').click();
+/** Presses Back, and waits until no note is open. */
+export async function goBack(page) {
+  await getButton(page, 'Back').click();
+  await page.waitForFunction(() => !window.tuckleaf.store.editor.target);
 }

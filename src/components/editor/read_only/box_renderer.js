@@ -31,7 +31,7 @@ function getBoxStyle(tagName, {background}, metrics) {
       borderTopWidth: 1,
       borderLeftWidth: 1,
       borderColor,
-      backgroundColor: background.baseColor,
+      backgroundColor: metrics.maskColor,
     },
     tr: {flexDirection: 'row'},
     td: cell,

@@ -6,7 +6,7 @@ export function ReaderTitle({title, onHeightChange}) {
   const {metrics, noteStyle} = useReader();
   return (
     <View onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
-      <View style={[styles.band, {backgroundColor: metrics.titleBackground}]} />
+      <View style={[styles.band, {backgroundColor: metrics.maskColor}]} />
       <Text
         selectable
         role="heading"
