@@ -1,15 +1,16 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {Text} from '../controls/text';
 
 /** Announces `error` once per rejection, not on each tick of a countdown. */
 export function PasscodeStatus({error, rejectionCount}) {
-  const announceError = useEffectEvent(() => {
+  const announceError = useLatestCallback(() => {
     if (error) {
       AccessibilityInfo.announceForAccessibility(error);
     }
   });
-  useEffect(() => announceError(), [rejectionCount]);
+  useEffect(() => announceError(), [announceError, rejectionCount]);
 
   return (
     <Text variant="detail" tone="danger" style={styles.status}>

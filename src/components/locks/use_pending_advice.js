@@ -1,4 +1,5 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {useFirstPasscodeAdvice} from '../backup/use_first_passcode_advice';
 import {useStores} from '../hooks/use_stores';
 
@@ -8,7 +9,7 @@ import {useStores} from '../hooks/use_stores';
  */
 export function usePendingAdvice() {
   const {locks, sheets} = useStores();
-  const showAdvice = useEffectEvent(useFirstPasscodeAdvice());
+  const showAdvice = useLatestCallback(useFirstPasscodeAdvice());
   const isDue =
     locks.is_advice_pending &&
     locks.has_any_passcode &&
@@ -20,5 +21,5 @@ export function usePendingAdvice() {
       locks.setAdvicePending(false);
       showAdvice();
     }
-  }, [isDue, locks]);
+  }, [isDue, locks, showAdvice]);
 }
