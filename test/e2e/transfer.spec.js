@@ -133,6 +133,16 @@ test('an unknown handle is refused beside the field', async ({
   expectRefusals(consoleErrors, [404]);
 });
 
+test('an unreachable Inbox says so and can be tried again', async ({page}) => {
+  await openSignedIn(page);
+  await setFlag(page, 'backendFault', 'network-error');
+  await getButton(page, 'Inbox').click();
+  await expect(page.getByText('Can’t check your Inbox')).toBeVisible();
+  await setFlag(page, 'backendFault', 'succeed');
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('Nothing waiting')).toBeVisible();
+});
+
 test('signing in again needs the right password', async ({
   page,
   consoleErrors,

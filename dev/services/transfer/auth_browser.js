@@ -2,7 +2,7 @@
 // /stand-ins/app-link, which posts its own URL to this window.
 
 const DIALOG_STYLE =
-  'width:420px;height:460px;padding:0;border:0;border-radius:16px;display:flex;flex-direction:column';
+  'color-scheme:light dark;width:420px;height:460px;padding:0;border:0;border-radius:16px;display:flex;flex-direction:column';
 const DIALOG_HTML = `
   <form method="dialog"><button style="margin:8px;padding:12px">Close</button></form>
   <iframe title="Consent page" style="flex:1;width:100%;border:0"></iframe>`;

@@ -32,6 +32,8 @@ async function createDocument({remote, note, saveLink}) {
 /** Resolves to null if `document` changed between the read and the write. */
 async function overwriteDocument(context, document) {
   const {remote, link, note, replicaId, saveLink} = context;
+  const wasUnconfirmed =
+    link.sourceHash === null || link.remoteId !== document.id;
   const previousHash = await remote.hashDocument(document);
   // Text from another replica, such as a lost phone, may exist nowhere else.
   const isEdited =
@@ -42,7 +44,7 @@ async function overwriteDocument(context, document) {
     remoteId: document.id,
     remoteHash: previousHash,
     sourceHash: null,
-    hasConflict: isEdited || (link.hasConflict && link.sourceHash === null),
+    hasConflict: isEdited || (link.hasConflict && wasUnconfirmed),
   });
 
   const updatedDocument = await remote.updateDocument(document, note);
@@ -51,14 +53,15 @@ async function overwriteDocument(context, document) {
   }
   const remoteHash = await remote.hashDocument(updatedDocument);
   // Equal hashes mean that the edit was this note's own unconfirmed write.
-  const isCopyRedundant = isEdited && remoteHash === previousHash;
+  const isCopyRedundant =
+    isEdited && wasUnconfirmed && remoteHash === previousHash;
   await saveLink({
     remoteHash,
     sourceHash: hashNote(note),
     hasConflict: link.hasConflict && !isCopyRedundant,
   });
   if (isCopyRedundant) {
-    await remote.deleteDocument(copyId);
+    await remote.trashDocument(copyId);
   }
   return updatedDocument;
 }

@@ -7,6 +7,7 @@ import {getUserMessage} from '../../rules/user_error';
 import {GAP} from '../../theme/tokens';
 import {useStores} from '../hooks/use_stores';
 import {EmptyState} from '../layout/empty_state';
+import {ErrorState} from '../layout/error_state';
 import {PagedList} from '../layout/paged_list';
 import {FailureText} from './failure_text';
 import {InboxRow} from './inbox_row';
@@ -33,6 +34,15 @@ export const InboxList = observer(function InboxList() {
         isStale ? <FailureText message={getUserMessage(inbox.error)} /> : null
       }
       ListHeaderComponentStyle={styles.header}
+      {...(inbox.error && {
+        ListEmptyComponent: (
+          <ErrorState
+            title="Can’t check your Inbox"
+            error={inbox.error}
+            onRetry={inbox.reload}
+          />
+        ),
+      })}
       emptyState={
         <EmptyState
           icon={Inbox}

@@ -8,12 +8,17 @@ export async function spawnServer(databaseUrl) {
   const child = spawn(process.execPath, ['server/src/main.js'], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
+      ...process.env,
       DATABASE_URL: databaseUrl,
       ENCRYPTION_KEY: randomBytes(32).toString('base64'),
       PUBLIC_URL: 'http://127.0.0.1',
       HOST: '127.0.0.1',
       PORT: '0',
-      USER: process.env.USER,
+      LOG_LEVEL: 'info',
+      GOOGLE_CLIENT_ID: '',
+      GOOGLE_CLIENT_SECRET: '',
+      EVERNOTE_CONSUMER_KEY: '',
+      EVERNOTE_CONSUMER_SECRET: '',
     },
   });
   const exitCode = once(child, 'exit').then(([code]) => code);

@@ -91,7 +91,7 @@ export function copyFile({account, document, metadata}) {
   });
 }
 
-export function deleteFile({account, document}) {
-  account.documents.delete(document.id);
-  return {status: 204};
+export function updateMetadata({account, document, metadata}) {
+  const changes = {isTrashed: metadata.trashed};
+  return {body: toFile(account.updateDocument(document, changes))};
 }

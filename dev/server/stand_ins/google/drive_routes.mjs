@@ -4,11 +4,11 @@ import {
   copyFile,
   createDriveError,
   createFile,
-  deleteFile,
   exportFile,
   getFile,
   listFiles,
   updateFile,
+  updateMetadata,
 } from './drive_files.mjs';
 
 const FAULT_REPLIES = {
@@ -69,7 +69,7 @@ export function createDriveRouter(accounts) {
     .post('{/upload}/drive/v3/files', serve(createFile))
     .get('/drive/v3/files/:id', serve(getFile))
     .patch('/upload/drive/v3/files/:id', serve(updateFile))
-    .delete('/drive/v3/files/:id', serve(deleteFile))
+    .patch('/drive/v3/files/:id', serve(updateMetadata))
     .get('/drive/v3/files/:id/export', serve(exportFile))
     .post('/drive/v3/files/:id/copy', serve(copyFile));
 }

@@ -153,7 +153,7 @@ export class EvernoteClient {
     return copy.guid;
   }
 
-  async deleteDocument(guid) {
+  async trashDocument(guid) {
     await this.#call(NoteStore.deleteNote, {guid});
   }
 

@@ -156,8 +156,8 @@ export class DriveClient {
     return file.id;
   }
 
-  async deleteDocument(fileId) {
-    await this.#call('files', 'delete', {fileId});
+  async trashDocument(fileId) {
+    await this.#call('files', 'update', {fileId, requestBody: {trashed: true}});
   }
 
   async revokeAccess() {
