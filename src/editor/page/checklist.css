@@ -77,10 +77,9 @@ li[data-checked='true'] > div > p {
 .handle::before {
   width: 12px;
   height: 18px;
-  background: radial-gradient(var(--muted-ink) 1.2px, transparent 1.8px) 0 0 /
-    6px 6px;
+  background: radial-gradient(var(--muted-ink) 1px, transparent 1.6px) 0 0 / 6px
+    6px;
   content: '';
-  opacity: 0.75;
 }
 
 ul:has(> .dragging) > li:not(.dragging) {

@@ -41,14 +41,16 @@ function defineList(name, itemName) {
 }
 
 function defineIndent(commandName) {
-  const runOnItem = (commands, selection) => {
-    const item = findCurrentItem(selection);
-    return item !== null && commands[commandName](item.node.type);
-  };
   return {
     run: chain =>
-      chain.command(({commands, tr}) => runOnItem(commands, tr.selection)),
-    isEnabled: editor => runOnItem(editor.can(), editor.state.selection),
+      chain.command(({commands, tr}) => {
+        const item = findCurrentItem(tr.selection);
+        return item !== null && commands[commandName](item.node.type);
+      }),
+    isEnabled(editor) {
+      const item = findCurrentItem(editor.state.selection);
+      return item !== null && editor.can()[commandName](item.node.type);
+    },
   };
 }
 

@@ -39,7 +39,6 @@ h1,
 h2,
 h3,
 p {
-  position: relative;
   margin: 0;
   unicode-bidi: plaintext;
 }
@@ -63,8 +62,8 @@ header {
 /* The placeholders. ProseMirror puts a lone <br> in an empty line. */
 header:has(> br:only-child)::before,
 header + p:last-child:has(> .ProseMirror-trailingBreak:only-child)::before {
-  position: absolute;
-  inset-inline: 0;
+  display: block;
+  height: 0;
   color: var(--muted-ink);
   content: 'Start writing';
   opacity: 0.85;

@@ -36,7 +36,10 @@ function getEmptyBodyHtml(editor) {
 }
 
 export function serializeBody(doc) {
-  return serializeNodes(doc.children.slice(1));
+  if (!htmlCache.has(doc)) {
+    htmlCache.set(doc, serializeNodes(doc.children.slice(1)));
+  }
+  return htmlCache.get(doc);
 }
 
 export function serializeNote(editor) {

@@ -33,6 +33,13 @@ function setDiskFull(page, isFull) {
   }, isFull);
 }
 
+async function typeOnFullDisk(page) {
+  await openFolderWithNotes(page, []);
+  await startNote(page);
+  await setDiskFull(page, true);
+  await page.keyboard.type('Pay rent');
+}
+
 for (const [fieldName, getField] of [
   ['title', getTitle],
   ['body', getEditor],
@@ -95,10 +102,7 @@ test('rotation and dark mode keep one whole note and its history', async ({
 test('a full disk is reported, and the text is stored once there is space', async ({
   page,
 }) => {
-  await openFolderWithNotes(page, []);
-  await startNote(page);
-  await setDiskFull(page, true);
-  await page.keyboard.type('Pay rent');
+  await typeOnFullDisk(page);
   await expect(page.getByRole('alert')).toContainText('storage is full');
   await getButton(page, 'Back').click();
   await getButton(page, 'Stay here').click();
@@ -130,10 +134,7 @@ test('an earlier version is previewed and restored after the note closed', async
 test('a note that is left unsaved is stored once there is space', async ({
   page,
 }) => {
-  await openFolderWithNotes(page, []);
-  await startNote(page);
-  await setDiskFull(page, true);
-  await page.keyboard.type('Pay rent');
+  await typeOnFullDisk(page);
   await getButton(page, 'Back').click();
   await getButton(page, 'Leave anyway').click();
   await expect(page.getByRole('status')).toContainText('will keep trying');
