@@ -1,12 +1,15 @@
 import {buildMatchExpression} from '../rules/search_tokens';
 import {PAGE_SIZE} from './note_lists';
-import {parseNoteRow} from './note_rows';
 import {indexPendingNotes} from './search_index';
+
+// Converting columns to JavaScript values is most of a search's time.
+const HIT_COLUMNS = `id, folderId, type, title, preview, tags, color, icon, font,
+  fontSize, themeId, updatedAt, diaryDate, searchId`;
 
 // CROSS JOIN keeps the index as the outer loop, so the scan stops at the limit.
 function buildSearchSql(indexName, condition) {
   return `
-    SELECT note.*, '${indexName}' AS matchedIndex,
+    SELECT ${HIT_COLUMNS}, '${indexName}' AS matchedIndex,
       (SELECT plainText FROM note_bodies WHERE noteId = note.id) AS plainText
     FROM ${indexName}(?1) AS hit
     CROSS JOIN visible_notes AS note ON note.searchId = hit.rowid
@@ -49,5 +52,8 @@ export async function searchNotes(
     titleRows.length < limit
       ? await queryIndex('text_index', limit - titleRows.length)
       : [];
-  return [...titleRows, ...textRows].map(parseNoteRow);
+  return [...titleRows, ...textRows].map(row => ({
+    ...row,
+    tags: JSON.parse(row.tags),
+  }));
 }
