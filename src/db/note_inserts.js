@@ -19,21 +19,35 @@ import {
   NOTE_DEFAULTS,
 } from './note_rows';
 import {buildIndexInserts} from './search_index';
-import {buildInsert, pickColumns} from './statements';
+import {buildInsert} from './statements';
+
+// Every row is a copy of this one, so that all share a shape and a statement.
+// Building each from scratch takes a tenth of the time of a large import.
+const NOTE_ROW_TEMPLATE = {
+  ...NOTE_DEFAULTS,
+  ...deriveBodyColumns({blocks: [], items: [], attachmentIds: []}),
+  id: null,
+  folderId: null,
+  createdAt: null,
+  updatedAt: null,
+  sortName: null,
+  deadline: null,
+  diaryDate: null,
+  searchId: null,
+  isIndexed: true,
+};
+const [NOTE_INSERT_SQL] = buildInsert('notes', NOTE_ROW_TEMPLATE);
 
 function buildNoteRow(record, body, searchId) {
-  // Spreading this many properties is several times slower in a large import.
-  const note = Object.assign(
-    {},
-    NOTE_DEFAULTS,
-    pickColumns(record, NOTE_COLUMNS),
-    deriveBodyColumns(body),
-  );
-  return Object.assign(note, deriveFieldColumns(note), {
-    tags: normalizeTags(note.tags),
+  const row = {...NOTE_ROW_TEMPLATE};
+  for (const column of NOTE_COLUMNS) {
+    row[column] = record[column] ?? row[column];
+  }
+  Object.assign(row, deriveBodyColumns(body));
+  return Object.assign(row, deriveFieldColumns(row), {
+    tags: normalizeTags(row.tags),
     diaryDate: getDiaryDate(record),
     searchId,
-    isIndexed: true,
   });
 }
 
@@ -45,7 +59,7 @@ function buildNoteStatements(record, searchId) {
   const row = buildNoteRow(record, body, searchId);
   return {
     tableStatements: [
-      buildInsert('notes', row),
+      [NOTE_INSERT_SQL, Object.values(row)],
       buildInsert('note_bodies', {noteId, bodyHtml, plainText}),
       ...buildItemUpserts(noteId, items),
       ...buildDetailInserts(noteId, record),

@@ -167,14 +167,14 @@ export async function listVisibleTitles(store) {
   return rows.map(row => row.title);
 }
 
-/** Returns every row and file, without the ids that only one database uses. */
+/** Returns every row and file, without one database's own ids and caches. */
 export async function dumpLibrary({db, library, services}) {
   const dump = {files: {}};
   for (const tableName of LIBRARY_TABLES) {
     const localColumns =
       tableName === 'list_items'
         ? ['id']
-        : ['serial', 'searchId', 'passcodeHash'];
+        : ['serial', 'searchId', 'passcodeHash', 'plannedAt', 'remindAt'];
     const rows = await db.query(`SELECT * FROM ${tableName}`);
     dump[tableName] = rows
       .map(row => JSON.stringify(omit(row, localColumns)))

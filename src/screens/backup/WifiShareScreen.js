@@ -2,8 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {observer} from 'mobx-react';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {ArchiveParts} from '../../components/backup/archive_parts';
 import {useArchiveExport} from '../../components/backup/use_archive_export';
 import {Button} from '../../components/controls/button';
@@ -19,7 +20,7 @@ export const WifiShareScreen = observer(function WifiShareScreen() {
   const {is_busy: isBusy, wifi_share: share} = useStores().backup;
   const isFocused = useIsFocused();
   const {shareArchive} = useArchiveExport();
-  const shareOnOpen = useEffectEvent(shareArchive);
+  const shareOnOpen = useLatestCallback(shareArchive);
 
   useEffect(() => {
     share.setScreenOpen(isFocused);
@@ -28,7 +29,7 @@ export const WifiShareScreen = observer(function WifiShareScreen() {
 
   useEffect(() => {
     shareOnOpen();
-  }, []);
+  }, [shareOnOpen]);
 
   return (
     <Screen header={<ScreenHeader title="Wi-Fi share" />}>

@@ -186,6 +186,18 @@ test('a zip past 250 MB is refused without being read', async () => {
   await expect(result).rejects.toThrow('“film.zip” holds more than 250 MB');
 });
 
+test('a zip past 65,000 entries is refused', async () => {
+  const {store} = await startStoreWithPhoto();
+  const zips = await exportZips(store);
+  // Generating a zip with this many entries would take many seconds.
+  const files = {...Array(65001).fill({dir: false})};
+  jest.spyOn(JSZip, 'loadAsync').mockResolvedValueOnce({files});
+
+  await expect(replaceFromZips(store, zips)).rejects.toThrow(
+    'more than 65,000 files',
+  );
+});
+
 test('imported HTML is sanitized', async () => {
   const {store, noteId} = await startStoreWithPhoto();
   const bodyHtml =
