@@ -10,12 +10,13 @@ function toMenuAction({label, isChecked, isDestructive = false}, index) {
   };
 }
 
-export function Menu({label, items, children}) {
+export function Menu({label, value, items, children}) {
   return (
     <MenuView
       accessible
       accessibilityRole="button"
       accessibilityLabel={label}
+      accessibilityValue={{text: value}}
       actions={items.map(toMenuAction)}
       onPressAction={({nativeEvent}) =>
         items[Number(nativeEvent.event)].onPress()

@@ -1,8 +1,10 @@
-import {existsSync} from 'node:fs';
+import {existsSync, mkdirSync} from 'node:fs';
 import fs from 'node:fs/promises';
 
 /** The native half of react-native-fs, with iOS's stricter failure cases. */
 export function createFileSystemModule(rootDirectory) {
+  // The system creates this directory when it installs the app.
+  mkdirSync(`${rootDirectory}/Documents`);
   return {
     getConstants: () => ({
       CachesDirectoryPath: `${rootDirectory}/Caches`,

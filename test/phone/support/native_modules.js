@@ -1,5 +1,5 @@
 // Fakes the native half of each library, so that its JavaScript half still runs.
-import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {NativeModules} from 'react-native';
 import {createFileSystemModule} from './fake_file_system';
@@ -100,6 +100,14 @@ Object.defineProperties(
 
 global.expo.modules.ExpoNetwork = {
   getNetworkStateAsync: mockAsync({isConnected: false}),
+};
+
+global.expo.modules.ExpoPrint = {
+  async printToFileAsync({html}) {
+    const path = `${rootDirectory}/print.pdf`;
+    writeFileSync(path, html);
+    return {uri: `file://${path}`};
+  },
 };
 
 // React Native installs these from a native module, which the preset omits.

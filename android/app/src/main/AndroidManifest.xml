@@ -61,7 +61,7 @@
     android:enableOnBackInvokedCallback="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme">
     <activity
       android:name=".MainActivity"
