@@ -4,6 +4,7 @@ import {truncateText} from './graphemes';
 import {
   buildChecklistHtml,
   convertTextToHtml,
+  normalizeText,
   splitLines,
 } from './html/text_to_html';
 import {MAX_TITLE_LENGTH} from './limits';
@@ -13,7 +14,8 @@ const CAPTURE_LINK_PATTERN = /^tuckleaf:\/*(memo|todo)\/?(?:\?(.*))?$/is;
 
 /** Returns the first non-empty line together with the blank lines before it. */
 export function getTitleLine(text) {
-  return text.match(/^\s*.*/)[0];
+  const [, blankPrefix, line] = text.match(/^(\s*)(.*)/);
+  return blankPrefix + splitLines(line)[0];
 }
 
 function removeChipPhrases(line, chips) {
@@ -38,7 +40,7 @@ export function buildTodoFields(text, now, ignoredKeys) {
   const chips = findChips(titleLine, now, ignoredKeys);
   const getValue = kind => chips.find(chip => chip.kind === kind)?.value;
   const {title, overflow} = splitLongTitle(
-    removeChipPhrases(titleLine, chips) || titleLine.trim(),
+    normalizeText(removeChipPhrases(titleLine, chips) || titleLine.trim()),
   );
   const itemTexts = splitLines(text.slice(titleLine.length))
     .map(line => line.trim())

@@ -2,11 +2,13 @@
 // that it was parsed from.
 import groupBy from 'lodash/groupBy';
 import {
+  addMeridiem,
   DATE_PHRASE,
   resolveDueAt,
   resolvePhrase,
   SHORT_WEEKDAY,
   TIME_PHRASE,
+  TIME_RANGE,
   WEEKDAY,
 } from './capture_dates';
 import {isWithinLength} from './graphemes';
@@ -25,7 +27,7 @@ const createPattern = phrase =>
   new RegExp(`(?<=^|\\s)(?:${phrase})(?=[,.;?!]*(?:$|\\s))`, 'giu');
 
 const PATTERNS = {
-  date: createPattern(`(?<!(?:every|last) )(?:${DATE_PHRASE})`),
+  date: createPattern(`(?<!(?:every|last|other) )(?:${DATE_PHRASE})`),
   time: createPattern(TIME_PHRASE),
   repeat: createPattern(
     `every (?:day|week|month|year|${WEEKDAY}|${SHORT_WEEKDAY})`,
@@ -33,6 +35,19 @@ const PATTERNS = {
   tag: createPattern('#\\p{N}*\\p{L}[\\p{L}\\p{M}\\p{N}_-]*'),
   priority: createPattern('!{1,3}(?!!)'),
 };
+
+const TIME_RANGE_PATTERN = createPattern(TIME_RANGE);
+
+/**
+ * Replaces the spaces and marks that dictation and CJK keyboards insert, and
+ * masks time ranges, which a chip cannot store. Every offset is preserved.
+ */
+function normalizeForMatching(text) {
+  return text
+    .replace(/\s/g, ' ')
+    .replace(/[＃！]/g, mark => mark.normalize('NFKC'))
+    .replace(TIME_RANGE_PATTERN, range => '_'.repeat(range.length));
+}
 
 function findPhrases(text, kind) {
   return Array.from(text.matchAll(PATTERNS[kind]), match => ({
@@ -51,13 +66,13 @@ function getRepeatUnit(repeatPhrase) {
   return repeatPhrase?.text.split(' ')[1].toLowerCase();
 }
 
-function findDueChip(getPhrases, repeatPhrase, now) {
+function findDueChip(text, getPhrases, now) {
   const isValid = phrase => resolvePhrase(phrase.text, now) !== null;
   const datePhrase = getPhrases('date').findLast(isValid);
   const timePhrase = getPhrases('time').findLast(isValid);
   const dueAt = resolveDueAt(
-    datePhrase?.text ?? getRepeatUnit(repeatPhrase),
-    timePhrase?.text,
+    datePhrase?.text ?? getRepeatUnit(getPhrases('repeat').at(-1)),
+    timePhrase && addMeridiem(timePhrase.text, text),
     now,
   );
   return (
@@ -71,7 +86,8 @@ function findRepeatChip(phrase) {
 }
 
 /** Phrases whose key is in `ignoredKeys` stay ordinary text. */
-export function findChips(text, now, ignoredKeys = []) {
+export function findChips(typedText, now, ignoredKeys = []) {
+  const text = normalizeForMatching(typedText);
   const getPhrases = kind =>
     findPhrases(text, kind).filter(({key}) => !ignoredKeys.includes(key));
   const repeatPhrase = getPhrases('repeat').at(-1);
@@ -80,7 +96,7 @@ export function findChips(text, now, ignoredKeys = []) {
     .map(phrases => createChip('tag', normalizeTag(phrases[0].text), phrases))
     .filter(chip => isWithinLength(chip.value, MAX_TAG_LENGTH));
   return [
-    findDueChip(getPhrases, repeatPhrase, now),
+    findDueChip(text, getPhrases, now),
     repeatPhrase && findRepeatChip(repeatPhrase),
     ...tagChips,
     priorityPhrase &&

@@ -13,28 +13,57 @@ import {
 
 export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 export const SHORT_WEEKDAY = '(?:mon|tues?|wed|thu(?:rs)?|fri|sat|sun)';
-const WEEKDAY_PATTERN = new RegExp(`(?:${WEEKDAY}|${SHORT_WEEKDAY})$`, 'i');
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t(?:ember)?)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
 const MONTH_PATTERN = new RegExp(`\\b${MONTH}\\b`, 'i');
 const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
-const CLOCK_TIME = '(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap]m|\\d{1,2}:\\d\\d)';
+const CLOCK_TIME =
+  '(?:\\d{1,2}(?:[:.]\\d\\d)? ?[ap](?:m|\\.m\\.?)|\\d{1,2}:\\d\\d)';
+const ANY_WEEKDAY = `(?:${WEEKDAY}|${SHORT_WEEKDAY})`;
+const WEEKDAY_PATTERN = new RegExp(
+  `^(?:(?:on|by|next|this) )*${ANY_WEEKDAY}$`,
+  'i',
+);
+const MONTH_DATE = `(?:${DAY} (?:of )?${MONTH}|${MONTH} ${DAY}(?! ?[ap]\\.?m))(?:,? 20\\d\\d)?`;
+// "sun" and "sat" are weekdays only if no ordinary word follows.
+const FINAL_SHORT_WEEKDAY = `${SHORT_WEEKDAY}(?= *(?:$|[#!]|at |\\d))`;
+
+const TWELVE_HOUR_PATTERN = /\b([1-9]|1[01]):\d\d$/;
+const AFTERNOON_PATTERN = /\b(?:afternoon|evening)\b/i;
+const NIGHT_PATTERN = /\btonight\b|(?:\bat|day|tomorrow) night\b/i;
+// Earlier hours of a night are after midnight.
+const FIRST_NIGHT_PM_HOUR = 5;
+
+// Each `[pattern, replacement]` gives a form that chrono parses as a whole.
+const PHRASE_REWRITES = [
+  [/\.m\.?$/i, 'm'],
+  [/.*day after tomorrow/i, 'in 2 days'],
+  [/next week (?:on )?(\w+)/i, '$1 next week'],
+  [new RegExp(`.*?\\b(${MONTH_DATE})\\b.*`, 'i'), '$1'],
+];
+
+export const TIME_RANGE = `${CLOCK_TIME} ?(?:[-–]|to|till|until) ?${CLOCK_TIME}`;
 
 export const TIME_PHRASE = `(?:(?:at|by) )?${CLOCK_TIME}|(?:at|by) (?:noon|midday)`;
 
 export const DATE_PHRASE = [
-  '(?:by )?(?:today|tonight|tomorrow)',
+  '(?:by )?(?:today|tonight|(?:(?:the )?day after )?tomorrow)',
+  `(?:(?:on|by) )?(?:${ANY_WEEKDAY},? )?${MONTH_DATE}(?:,? (?:${WEEKDAY}|${FINAL_SHORT_WEEKDAY}))?`,
+  `(?:(?:on|by) )?${WEEKDAY} next week|next week (?:on )?${WEEKDAY}`,
   `(?:(?:on|by) )?(?:(?:next|this) )?${WEEKDAY}`,
-  `(?:on|next|this) ${SHORT_WEEKDAY}(?= *(?:$|[#!]|at |\\d))`,
+  `(?:on|next|this) ${FINAL_SHORT_WEEKDAY}`,
   `${SHORT_WEEKDAY}(?= (?:${TIME_PHRASE}))`,
   'next (?:week|month|year)',
   'in (?:\\d{1,3}|an?|one|two|three) (?:min(?:ute)?|hour|day|week|month|year)s?',
-  `(?:(?:on|by) )?(?:${DAY} (?:of )?${MONTH}|${MONTH} ${DAY}(?! ?[ap]m))(?:,? 20\\d\\d)?`,
   '(?:(?:on|by) )?20\\d\\d-\\d\\d-\\d\\d',
 ].join('|');
 
-/** Returns the wall-clock value of `phrase`, or null if it is no real date. */
-export function resolvePhrase(phrase, now) {
+/** Returns the wall-clock value of a phrase, or null if it is no real date. */
+export function resolvePhrase(typedPhrase, now) {
+  const phrase = PHRASE_REWRITES.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    typedPhrase,
+  );
   const [result] = chrono.parse(phrase, parseWallClock(now), {
     forwardDate: true,
   });
@@ -54,6 +83,15 @@ export function resolvePhrase(phrase, now) {
   return isBareMonth ? null : toWallDate(start.date());
 }
 
+/** Appends "pm" to a time such as "8:30" if `text` names that part of the day. */
+export function addMeridiem(timePhrase, text) {
+  const hour = Number(timePhrase.match(TWELVE_HOUR_PATTERN)?.[1] ?? 0);
+  const isPm =
+    (hour > 0 && AFTERNOON_PATTERN.test(text)) ||
+    (hour >= FIRST_NIGHT_PM_HOUR && NIGHT_PATTERN.test(text));
+  return isPm ? `${timePhrase}pm` : timePhrase;
+}
+
 /** A time, or a weekday and time, that has passed means its next occurrence. */
 export function resolveDueAt(datePhrase, timePhrase, now) {
   const date = datePhrase ? resolvePhrase(datePhrase, now) : null;
@@ -65,7 +103,10 @@ export function resolveDueAt(datePhrase, timePhrase, now) {
   if (dueAt > now) {
     return dueAt;
   }
-  if (!date) {
+  const isAfterMidnight =
+    NIGHT_PATTERN.test(datePhrase) &&
+    Number(time.slice(0, 2)) < FIRST_NIGHT_PM_HOUR;
+  if (!date || isAfterMidnight) {
     return addWallDays(dueAt, 1);
   }
   return WEEKDAY_PATTERN.test(datePhrase) ? addWallDays(dueAt, 7) : dueAt;

@@ -1,9 +1,10 @@
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, soft
-// hyphens and variation selectors. Other scripts' marks distinguish words.
+// hyphens, zero-width spaces and variation selectors. Other scripts' marks
+// distinguish words.
 const IGNORED_MARK_PATTERN =
-  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|[\ufe00-\ufe0f]|\u00ad/g;
+  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|[\ufe00-\ufe0f]|[\u00ad\u200b\u2060\ufeff]/g;
 
 // Letters that have no Unicode decomposition.
 const LETTER_REPLACEMENTS = {

@@ -34,6 +34,17 @@ test.each([
   ['March 14', '2027-03-14'],
   ['2 January', '2028-01-02'],
   ['2027-02-28', '2027-02-28'],
+  ['3:30 p.m.', '2027-01-07T15:30'],
+  ['at 3 p.m. tomorrow', '2027-01-08T15:00'],
+  ['at\u00a03:00\u202fPM', '2027-01-07T15:00'],
+  ['tonight 8:30', '2027-01-07T20:30'],
+  ['tonight 1:30', '2027-01-08T01:30'],
+  ['tonight 12am', '2027-01-08T00:00'],
+  ['the day after tomorrow', '2027-01-09'],
+  ['friday next week', '2027-01-15'],
+  ['next week on Friday', '2027-01-15'],
+  ['on Friday, 15 January', '2027-01-15'],
+  ['16 Jan sat 3pm', '2027-01-16T15:00'],
 ])('"Call Sam %s" is due at %s', (phrase, dueAt) => {
   expect(parseTodo(`Call Sam ${phrase}`)).toMatchObject({
     title: 'Call Sam',
@@ -60,6 +71,9 @@ test.each([
   'learn C#',
   'Well done!',
   'wow !!!!',
+  'gym every other monday',
+  'workshop from 2pm to 4pm',
+  'workshop 2:00 - 3:00 pm',
 ])('"%s" stays text', text => {
   expect(parseTodo(text)).toMatchObject({
     title: text,
@@ -68,6 +82,43 @@ test.each([
     priority: 0,
     tags: [],
   });
+});
+
+test.each([
+  ['Film this evening 7:30', '2027-01-07T19:30'],
+  ['Call tomorrow at 3:30 in the afternoon', '2027-01-08T15:30'],
+  ['Film Friday night 9:15', '2027-01-08T21:15'],
+  ['Book the evening class 09:30', '2027-01-08T09:30'],
+  ['Night shift ends 6:00', '2027-01-08T06:00'],
+])('"%s" is due at %s', (text, dueAt) => {
+  expect(parseTodo(text).dueAt).toBe(dueAt);
+});
+
+test.each(['2027-01-04', '2027-01-08', '2027-01-09', '2027-01-10'])(
+  'on %s, a weekday of "next week" is in the week from 11 January',
+  today => {
+    const dueDates = ['monday', 'friday', 'sunday'].map(
+      weekday =>
+        buildTodoFields(`Pay ${weekday} next week`, `${today}T14:30`).dueAt,
+    );
+    expect(dueDates).toEqual(['2027-01-11', '2027-01-15', '2027-01-17']);
+  },
+);
+
+test('a word after a date is not read as a short weekday', () => {
+  expect(parseTodo('16 Jan sun cream').title).toBe('sun cream');
+});
+
+test('full-width "#" and "!" make chips', () => {
+  expect(parseTodo('牛乳\u3000＃家\u3000！！')).toMatchObject({
+    title: '牛乳',
+    tags: ['家'],
+    priority: 2,
+  });
+});
+
+test('a pasted title has no control characters', () => {
+  expect(parseTodo('Pa\0ck\vSocks').title).toBe('Pack');
 });
 
 test('a typed time sets the alarm', () => {
