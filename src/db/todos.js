@@ -1,6 +1,6 @@
 import {uncheckAllItems} from '../rules/html/checklist';
 import {copyNoteRecord} from '../rules/note_copies';
-import {getNextOccurrence, isRepeating} from '../rules/repeats';
+import {getNextOccurrence, hasNextOccurrence} from '../rules/repeats';
 import {buildNoteInserts} from './note_inserts';
 import {getNote} from './note_records';
 import {buildNoteUpdate} from './note_updates';
@@ -28,7 +28,7 @@ function buildNextNote(note) {
 }
 
 async function completeTodo(db, note) {
-  if (!isRepeating(note) || (await getNextNoteState(db, note)).exists) {
+  if (!hasNextOccurrence(note) || (await getNextNoteState(db, note)).exists) {
     await db.batch(await buildNoteUpdate(db, note.id, {done: true}));
     return null;
   }

@@ -1,6 +1,7 @@
 import {add} from 'date-fns/add';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import {setDate} from 'date-fns/setDate';
+import {getWallYear, MAX_YEAR} from './months';
 import {
   addWallDays,
   countDaysBetween,
@@ -26,6 +27,16 @@ const PERIODS = {
 
 export function isRepeating({repeat, dueAt}) {
   return repeat !== 'none' && dueAt !== null;
+}
+
+/** A repeat ends in MAX_YEAR, because no later date is a wall-clock value. */
+export function hasNextOccurrence(note) {
+  return (
+    isRepeating(note) &&
+    [note.dueAt, note.alarmAt]
+      .filter(Boolean)
+      .every(wallClock => getWallYear(wallClock) < MAX_YEAR)
+  );
 }
 
 /** Returns the day of the month that later occurrences return to. */

@@ -178,3 +178,11 @@ test('"Skip to today" moves an overdue occurrence and its alarm', async () => {
   expect(await listOpenDueDates()).toEqual(['2027-01-08T18:00']);
   expect(await listPendingReminders(store)).toEqual(['2027-01-08T17:30 Rent']);
 });
+
+test.each([{dueAt: '9999-12-31'}, {alarmAt: '9999-12-31T08:00'}])(
+  'a repeat with %j stores no five-digit year, which Import would refuse',
+  async fields => {
+    const {db, todo} = await startWithTodo({...WEEKLY, ...fields});
+    expect(await setTodoDone(db, todo.id, true)).toBeNull();
+  },
+);
