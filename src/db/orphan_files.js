@@ -22,12 +22,15 @@ export function removeOrphanCandidate(db, fileUri) {
 }
 
 /** Deletes the attachments that only a closed note's undo history could use. */
-export function deleteDetachedAttachments(db) {
+export function deleteDetachedAttachments(db, openNoteIds) {
   return db.query(
-    `DELETE FROM attachments WHERE isInBody = 0 AND NOT EXISTS (
-       SELECT 1 FROM note_versions
-       WHERE noteId = attachments.noteId AND instr(bodyHtml, attachments.id)
-     )`,
+    `DELETE FROM attachments WHERE isInBody = 0
+       AND noteId NOT IN (SELECT value FROM json_each(?))
+       AND NOT EXISTS (
+         SELECT 1 FROM note_versions
+         WHERE noteId = attachments.noteId AND instr(bodyHtml, attachments.id)
+       )`,
+    [openNoteIds],
   );
 }
 

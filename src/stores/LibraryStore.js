@@ -1,5 +1,6 @@
 import difference from 'lodash/difference';
 import {flow, isAlive} from 'mobx-state-tree';
+import {listFileUris} from '../backup/record_files';
 import {openDatabase} from '../db/database';
 import {setUnlockedScopes} from '../db/gate';
 import {getLibraryDirectory} from '../db/library_paths';
@@ -81,13 +82,20 @@ export const LibraryStore = BaseModel.named('LibraryStore')
       return fileUri;
     },
 
-    /** Call only while no note is open, because Undo can restore a picture. */
+    /** Keeps the files of an open or unsaved note, whose rows are out of date. */
     async deleteOrphanFiles() {
-      const {db, directory, services} = self;
-      await deleteDetachedAttachments(db);
+      const {db, directory, root, services} = self;
+      const openNotes = [root.editor.session, ...root.editor.unsaved_sessions]
+        .filter(Boolean)
+        .map(session => session.note);
+      await deleteDetachedAttachments(
+        db,
+        openNotes.map(note => note.id),
+      );
       const fileUris = difference(
         await listOrphanFiles(db),
-        self.root.media.suspended_file_uris,
+        openNotes.flatMap(listFileUris),
+        root.media.suspended_file_uris,
       );
       for (const fileUri of fileUris) {
         await services.files.remove(`${directory}/${fileUri}`);

@@ -1,6 +1,8 @@
 import {duplicateNote} from '../../../src/db/note_inserts';
+import {getNote} from '../../../src/db/note_records';
 import {updateNote} from '../../../src/db/note_updates';
 import {trashNotes} from '../../../src/db/trash';
+import {failAllWrites} from '../../support/faults';
 import {createTestFolder} from '../../support/test_database';
 import {restartStore, startStore} from '../../support/test_store';
 
@@ -20,26 +22,32 @@ beforeEach(async () => {
   );
 });
 
+function buildPhoto() {
+  return {
+    id: 'photo-1',
+    kind: 'photo',
+    fileUri,
+    thumbnailUri: fileUri,
+    width: 4,
+    height: 3,
+  };
+}
+
 function createNoteWithPhoto() {
   return store.notes.createNote({
     folderId,
     bodyHtml: PICTURE_HTML,
-    attachments: [
-      {
-        id: 'photo-1',
-        kind: 'photo',
-        fileUri,
-        thumbnailUri: fileUri,
-        width: 4,
-        height: 3,
-      },
-    ],
+    attachments: [buildPhoto()],
   });
+}
+
+function isFileKept() {
+  return store.services.files.exists(store.library.getFilePath(fileUri));
 }
 
 async function isFileKeptAfterRestart() {
   store = await restartStore(store);
-  return store.services.files.exists(store.library.getFilePath(fileUri));
+  return isFileKept();
 }
 
 test('a file whose row was never written is deleted', async () => {
@@ -80,4 +88,43 @@ test('a replaced photo background is deleted', async () => {
   await store.library.deleteOrphanFiles();
   await updateNote(store.db, noteId, {themeId: null});
   expect(await isFileKeptAfterRestart()).toBe(false);
+});
+
+describe('emptying the trash while a failed save is being retried', () => {
+  async function emptyTrashAfterFailedEdit(noteId, editSession) {
+    await store.editor.open({noteId});
+    const {session} = store.editor;
+    editSession(session);
+    const restoreWrites = failAllWrites(store.db);
+    await store.editor.close();
+    restoreWrites();
+    await store.trash.emptyTrash();
+    await session.save();
+  }
+
+  test('keeps the file of a new picture', async () => {
+    const noteId = await store.notes.createNote({folderId});
+    await emptyTrashAfterFailedEdit(noteId, session => {
+      session.addAttachments([buildPhoto()]);
+      session.changeText({title: '', bodyHtml: PICTURE_HTML});
+    });
+    expect(await isFileKept()).toBe(true);
+  });
+
+  test('keeps the file of a new photo background', async () => {
+    const noteId = await store.notes.createNote({folderId});
+    await emptyTrashAfterFailedEdit(noteId, session =>
+      session.changeFields({themeId: `photo:${fileUri}`}),
+    );
+    expect(await isFileKept()).toBe(true);
+  });
+
+  test('keeps a deleted picture that Undo restored', async () => {
+    const noteId = await createNoteWithPhoto();
+    await updateNote(store.db, noteId, {bodyHtml: ''});
+    await emptyTrashAfterFailedEdit(noteId, session =>
+      session.changeText({title: '', bodyHtml: PICTURE_HTML}),
+    );
+    expect((await getNote(store.db, noteId)).attachments).toHaveLength(1);
+  });
 });
