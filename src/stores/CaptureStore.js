@@ -4,6 +4,7 @@ import {getNextPosition} from '../db/note_positions';
 import {updateNote} from '../db/note_updates';
 import {discardNote} from '../db/trash';
 import {QUICK_MEMOS_FOLDER} from '../rules/folders';
+import {getUserMessage} from '../rules/user_error';
 import {STICKY_COLORS, STICKY_FONT} from '../theme/sticky_notes';
 import {createAutosave} from '../utils/autosave';
 import {CaptureDraft} from './models/CaptureDraft';
@@ -62,6 +63,17 @@ export const CaptureStore = CaptureDraft.named('CaptureStore')
   }))
   .actions(self => {
     const autosave = createAutosave(self.storeNote, self.setSaveError);
+
+    function reopenUnsavedMemo() {
+      const {locks, toasts} = self.root;
+      self.is_open = !locks.is_app_locked && !locks.isLocked(self.folder_id);
+      if (!self.is_open) {
+        toasts.show(
+          `Your last memo is not saved yet. ${getUserMessage(self.save_error)}`,
+        );
+      }
+    }
+
     return {
       afterAttach() {
         addDisposer(self, autosave.cancel);
@@ -69,14 +81,29 @@ export const CaptureStore = CaptureDraft.named('CaptureStore')
           self,
           reaction(() => self.root.app.is_foreground, autosave.schedule.flush),
         );
+        addDisposer(
+          self,
+          reaction(() => self.root.library.id, self.discardDraft),
+        );
       },
 
-      /** Starts a memo. Text that failed to save is shown again instead. */
+      discardDraft() {
+        autosave.cancel();
+        self.clearText();
+        self.stored_note = null;
+        self.save_error = null;
+      },
+
+      /**
+       * Starts a memo, or shows again the text that failed to save. While that
+       * text is locked, it reports the failure and leaves `is_open` false.
+       */
       open({text = '', isTodo = false} = {}) {
-        self.is_open = true;
         if (self.save_error) {
+          reopenUnsavedMemo();
           return;
         }
+        self.is_open = true;
         self.clearText();
         self.text = self.checkSize(text, isTodo) ? text : '';
         self.is_todo = isTodo;
@@ -92,8 +119,7 @@ export const CaptureStore = CaptureDraft.named('CaptureStore')
 
       close: flow(function* () {
         if (yield self.save()) {
-          self.stored_note = null;
-          self.clearText();
+          self.discardDraft();
         }
         self.is_open = false;
       }),

@@ -68,6 +68,7 @@ export const FolderNotesStore = BaseModel.named('FolderNotesStore')
   }))
   .actions(self => ({
     openFolder(folderId) {
+      self.entry.switchFolder(self.folder_id, folderId);
       self.folder_id = folderId;
       self.revealed_note_id = null;
       self.list.clearResult();

@@ -16,6 +16,9 @@ export function useQuickMemo() {
         await when(() => !capture.is_open);
       }
       capture.open(initialValues);
+      if (!capture.is_open) {
+        return;
+      }
       const editorParams = await sheets.open(QuickMemo);
       await capture.close();
       if (editorParams) {

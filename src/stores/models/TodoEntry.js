@@ -14,13 +14,43 @@ function parseTodoLines(text) {
 
 /** The add row of the To-do view. A line break stores the lines before it. */
 export const TodoEntry = CaptureDraft.named('TodoEntry')
-  .volatile(() => ({submitted_text: ''}))
+  .volatile(() => ({
+    submitted_text: '',
+    // Text that failed to save is shown only in the folder that it was typed in.
+    unsaved_texts_by_folder: {},
+  }))
   .actions(self => ({
     afterAttach() {
       addDisposer(
         self,
         reaction(() => self.root.app.is_foreground, self.submit),
       );
+      addDisposer(
+        self,
+        reaction(() => self.root.library.id, self.discardDrafts),
+      );
+    },
+
+    discardDrafts() {
+      self.clearText();
+      self.unsaved_texts_by_folder = {};
+    },
+
+    switchFolder(previousFolderId, folderId) {
+      self.unsaved_texts_by_folder[previousFolderId] = self.text;
+      self.text = self.unsaved_texts_by_folder[folderId] ?? '';
+      self.submitted_text = '';
+    },
+
+    restoreLines(folderId, lines) {
+      const appendLines = text => [text, ...lines].filter(Boolean).join('\n');
+      const texts = self.unsaved_texts_by_folder;
+      if (folderId === getParent(self).folder_id) {
+        self.submitted_text = '';
+        self.text = appendLines(self.text);
+      } else {
+        texts[folderId] = appendLines(texts[folderId]);
+      }
     },
 
     setText(nativeText) {
@@ -45,6 +75,7 @@ export const TodoEntry = CaptureDraft.named('TodoEntry')
 
     submit: flow(function* () {
       const folderNotes = getParent(self);
+      const folderId = folderNotes.folder_id;
       const lines = parseTodoLines(self.text);
       const todos = lines.map(line => self.buildFields(line));
       self.clearText();
@@ -52,15 +83,10 @@ export const TodoEntry = CaptureDraft.named('TodoEntry')
         return;
       }
       try {
-        const noteIds = yield createNotes(
-          self.db,
-          folderNotes.folder_id,
-          todos,
-        );
+        const noteIds = yield createNotes(self.db, folderId, todos);
         yield folderNotes.revealNote(noteIds.at(-1));
       } catch (error) {
-        self.submitted_text = '';
-        self.text = [self.text, ...lines].filter(Boolean).join('\n');
+        self.restoreLines(folderId, lines);
         self.root.toasts.showError(error);
       }
     }),

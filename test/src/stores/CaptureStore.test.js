@@ -1,5 +1,7 @@
 import {when} from 'mobx';
-import {failNextWrite} from '../../support/faults';
+import {APP_SCOPE} from '../../../src/db/gate';
+import {failAllWrites, failNextWrite} from '../../support/faults';
+import {PASSCODE} from '../../support/locked_store';
 import {createTestFolder} from '../../support/test_database';
 import {startStore} from '../../support/test_store';
 
@@ -90,4 +92,42 @@ test('a failed save keeps the text and is retried', async () => {
   expect(await capture.save()).toBe(false);
   await when(() => capture.save_error === null);
   expect(await listStoredNotes()).toMatchObject([{plainText: 'Pay rent'}]);
+});
+
+describe('a memo that was closed before it could be stored', () => {
+  async function closeUnsavedMemo() {
+    capture.setText('Secret');
+    failAllWrites(store.db);
+    await capture.close();
+  }
+
+  test('is shown again', async () => {
+    await closeUnsavedMemo();
+    capture.open();
+    expect(capture).toMatchObject({is_open: true, text: 'Secret'});
+  });
+
+  test('is not shown while the app is locked', async () => {
+    await store.locks.setPasscode(APP_SCOPE, PASSCODE);
+    await store.locks.endSession();
+    await closeUnsavedMemo();
+    capture.open();
+    expect(capture.is_open).toBe(false);
+  });
+
+  test('is not shown while its folder is locked', async () => {
+    const folderId = await createTestFolder(store.db);
+    await store.locks.setPasscode(folderId, PASSCODE);
+    capture.setFolder(folderId);
+    await closeUnsavedMemo();
+    capture.open();
+    expect(capture.is_open).toBe(false);
+  });
+
+  test('is not shown in another library', async () => {
+    await closeUnsavedMemo();
+    await store.switchLibrary('other');
+    capture.open();
+    expect(capture).toMatchObject({is_open: true, text: ''});
+  });
 });

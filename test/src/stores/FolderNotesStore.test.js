@@ -1,6 +1,7 @@
 import {when} from 'mobx';
 import {createNotes} from '../../../src/db/note_inserts';
-import {failNextWrite} from '../../support/faults';
+import {failAllWrites, failNextWrite} from '../../support/faults';
+import {createTestFolder} from '../../support/test_database';
 import {startStore} from '../../support/test_store';
 
 let store;
@@ -65,6 +66,53 @@ test('a to-do that cannot be stored returns to the add row', async () => {
   await entry.submit();
   expect(entry.text).toBe('Milk');
   expect(store.toasts.current.message).toContain('storage is full');
+});
+
+test('a paste that starts with the last to-do of another folder is whole', async () => {
+  entry.setText('Milk\n');
+  await waitForTitles(1);
+  store.folder_notes.openFolder(
+    await createTestFolder(store.db, {view: 'todo'}),
+  );
+  entry.setText('Milk\nEggs');
+  expect(await waitForTitles(1)).toEqual(['Milk', 'Eggs']);
+});
+
+describe('a to-do that could not be stored', () => {
+  let otherFolderId;
+
+  beforeEach(async () => {
+    otherFolderId = await createTestFolder(store.db);
+    entry.setText('Secret');
+    failAllWrites(store.db);
+  });
+
+  test('is not shown in another folder', async () => {
+    await entry.submit();
+    store.folder_notes.openFolder(otherFolderId);
+    expect(entry.text).toBe('');
+  });
+
+  test('is not shown in a folder that opened during the write', async () => {
+    const submission = entry.submit();
+    store.folder_notes.openFolder(otherFolderId);
+    await submission;
+    expect(entry.text).toBe('');
+  });
+
+  test('is shown again in its own folder', async () => {
+    await entry.submit();
+    store.folder_notes.openFolder(otherFolderId);
+    store.folder_notes.openFolder(folderId);
+    expect(entry.text).toBe('Secret');
+  });
+
+  test('is not shown in another library', async () => {
+    await entry.submit();
+    await store.switchLibrary('other');
+    store.folder_notes.openFolder(folderId);
+    expect(entry.text).toBe('');
+  });
 });
 
 test('the list loads one page at a time', async () => {
