@@ -8,7 +8,7 @@ import {
 import {buildFolderAppend, buildFolderOverwrite} from '../db/library_merge';
 import {buildNoteInserts} from '../db/note_inserts';
 import {buildNoteUpdate} from '../db/note_updates';
-import {restoreFolder} from '../db/trash';
+import {buildEmptyFolderRestore, restoreFolder} from '../db/trash';
 import {planNoteMerge} from '../rules/note_merge';
 import {runImportTransaction} from './import_transaction';
 import {forEachNoteChunk} from './note_chunks';
@@ -29,10 +29,26 @@ async function mergeFolder({db, moveFiles}, local, incoming) {
   }
 }
 
+/** Restores the folder of a restored note, without the folder's other notes. */
+async function restoreParentFolder({db, localFolders}, {folderId}) {
+  const folder = localFolders.get(folderId);
+  if (folder.deletedAt !== null) {
+    await db.batch(buildEmptyFolderRestore(folderId));
+    localFolders.set(folderId, {...folder, deletedAt: null});
+  }
+}
+
 /** Resolves to 'updated' or 'unchanged'. */
-async function mergeNote({db, moveFiles}, local, incoming) {
+async function mergeNote(context, local, incoming) {
+  const {db, moveFiles, incomingFolders} = context;
+  const deleted =
+    incoming.deleted ||
+    incomingFolders.get(incoming.folderId).deletedAt !== null;
+  if (!deleted) {
+    await restoreParentFolder(context, local);
+  }
   const {attachments, ...changes} = await moveFiles(
-    planNoteMerge(local, incoming),
+    planNoteMerge(local, {...incoming, deleted}),
   );
   const statements = await buildNoteUpdate(db, local.id, {
     ...changes,
@@ -59,18 +75,15 @@ async function mergeNotes(context, notes) {
   const newNotes = [];
   const outcomes = [];
   for (const note of notes) {
-    const incoming = applyFolderTrashState(context, note);
     if (localNotes.has(note.id)) {
-      outcomes.push(
-        await mergeNote(context, localNotes.get(note.id), incoming),
-      );
+      outcomes.push(await mergeNote(context, localNotes.get(note.id), note));
     } else if (
       lockedNoteIds.has(note.id) ||
       lockedFolderIds.has(note.folderId)
     ) {
       outcomes.push('skipped');
     } else {
-      newNotes.push(await moveFiles(incoming));
+      newNotes.push(await moveFiles(applyFolderTrashState(context, note)));
       outcomes.push('added');
     }
   }

@@ -160,6 +160,30 @@ test('a trashed note and folder return if they are live in the archive', async (
   expect(await listVisibleTitles(store)).toEqual(['Trip']);
 });
 
+test('a note returns from a trashed folder that the archive lacks, alone', async () => {
+  const {store, noteId, mergeOther} = await startTwoPhones();
+  const folderId = await addFolder(store);
+  await store.notes.createNote({folderId, title: 'Not in the archive'});
+  await updateNote(store.db, noteId, {folderId});
+  await trashFolder(store.db, folderId);
+
+  await mergeOther();
+
+  expect(await listVisibleTitles(store)).toEqual(['Trip']);
+});
+
+test('a trashed note stays trashed if its folder is trashed in the archive', async () => {
+  const {store, other, noteId, mergeOther} = await startTwoPhones();
+  const folderId = await addFolder(other);
+  await updateNote(other.db, noteId, {folderId});
+  await trashFolder(other.db, folderId);
+  await trashNotes(store.db, [noteId]);
+
+  await mergeOther();
+
+  expect(await listVisibleTitles(store)).toEqual([]);
+});
+
 test('a folder takes the newer name and style', async () => {
   const {store, other, folderId, mergeOther} = await startTwoPhones();
   await updateFolder(other.db, folderId, {name: 'Office', color: '#123456'});
