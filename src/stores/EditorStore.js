@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import {reaction} from 'mobx';
 import {addDisposer, flow, isAlive, types} from 'mobx-state-tree';
 import {getNote, getNoteFolderId} from '../db/note_records';
@@ -148,15 +149,18 @@ export const EditorStore = BaseModel.named('EditorStore')
       }),
 
       /** Empties the screen at once, and then stores what is still unsaved. */
-      closeSession: flow(function* () {
+      async closeSession() {
         const {session} = self;
         self.request_id += 1;
-        if (!session) {
-          return;
+        if (session) {
+          self.session = null;
+          self.page.closeSession(session);
+          await self.saveClosedSession(session);
         }
-        self.session = null;
-        self.unsaved_sessions = [...self.unsaved_sessions, session];
-        self.page.showSession();
+      },
+
+      saveClosedSession: flow(function* (session) {
+        self.unsaved_sessions = union(self.unsaved_sessions, [session]);
         if (!(yield session.save())) {
           self.root.toasts.show(
             'Your note is not saved yet. Tuckleaf will keep trying.',

@@ -12,6 +12,11 @@ import {BaseModel} from './BaseModel';
 
 const FLUSH_TIMEOUT_MS = 2000;
 
+function applyTextChange(session, {title, bodyPatch}) {
+  const bodyHtml = applyPatch(session.text.bodyHtml, bodyPatch);
+  session.changeText({title, bodyHtml});
+}
+
 /** The app's end of the connection to the editor page. */
 export const EditorPage = BaseModel.named('EditorPage')
   .volatile(() => ({
@@ -20,6 +25,9 @@ export const EditorPage = BaseModel.named('EditorPage')
     is_flushing: false,
     session_id: 0,
     revision: 0,
+    // `{session, sessionId, revision}` of a closed note, until the page has
+    // reported its last edit.
+    closing: null,
     state: INITIAL_PAGE_STATE,
     // The latest `{name, argument}` request for one of the editor's native views.
     request: null,
@@ -54,8 +62,7 @@ export const EditorPage = BaseModel.named('EditorPage')
           return;
         }
         self.revision = revision;
-        const bodyHtml = applyPatch(self.session.text.bodyHtml, bodyPatch);
-        self.session.changeText({title, bodyHtml});
+        applyTextChange(self.session, {title, bodyPatch});
       },
       finishFlush() {
         self.is_flushing = false;
@@ -70,6 +77,17 @@ export const EditorPage = BaseModel.named('EditorPage')
         ),
       showNotice: ({message}) => self.root.toasts.show(message),
     };
+
+    function handleClosingMessage(type, {revision, ...change}) {
+      const {closing} = self;
+      if (type === 'finishFlush') {
+        self.closing = null;
+      } else if (type === 'changeText' && revision === closing.revision + 1) {
+        self.closing = {...closing, revision};
+        applyTextChange(closing.session, change);
+        self.root.editor.saveClosedSession(closing.session);
+      }
+    }
 
     return {
       setHost(host) {
@@ -94,7 +112,20 @@ export const EditorPage = BaseModel.named('EditorPage')
         const {type, sessionId, ...fields} = decodeMessage(json);
         if (sessionId === self.session_id) {
           handlers[type](fields);
+        } else if (sessionId === self.closing?.sessionId) {
+          handleClosingMessage(type, fields);
         }
+      },
+
+      /** Empties the page. Edits that are still in transit go to `session`. */
+      closeSession(session) {
+        self.closing = {
+          session,
+          sessionId: self.session_id,
+          revision: self.revision,
+        };
+        post('flush');
+        self.showSession();
       },
 
       /** Loads the open note into the page, or empties the page if there is none. */
@@ -108,6 +139,10 @@ export const EditorPage = BaseModel.named('EditorPage')
           return;
         }
         const {note, text} = self.session;
+        // The page's next patches are relative to `text`.
+        if (self.closing?.session.note.id === note.id) {
+          self.closing = null;
+        }
         post('openNote', {
           ...text,
           sessionId: self.session_id,

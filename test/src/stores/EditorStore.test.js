@@ -206,6 +206,52 @@ describe('a lock', () => {
   });
 });
 
+describe('an edit that is still crossing the bridge', () => {
+  /** Types into the open note, and holds the page's messages back. */
+  async function typeUndelivered({store, editor, noteId}, text) {
+    const deliveries = [];
+    await editor.open({noteId});
+    typeText(
+      connectPage(store, deliver => deliveries.push(deliver)),
+      text,
+    );
+    return async function deliverMessages() {
+      deliveries.forEach(deliver => deliver());
+      await when(() => editor.unsaved_sessions.length === 0);
+    };
+  }
+
+  test('is stored after its folder locks', async () => {
+    const context = await startEditor();
+    const {locks, folderId, readNote} = context;
+    await locks.setPasscode(folderId, PASSCODE);
+    await locks.unlockScope(folderId, PASSCODE);
+    const deliverMessages = await typeUndelivered(context, 'Pay rent');
+    await locks.endSession();
+    await deliverMessages();
+    await locks.unlockScope(folderId, PASSCODE);
+    expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
+  });
+
+  test('is stored after a notification opens another note', async () => {
+    const context = await startEditor();
+    const {editor, folderId, readNote} = context;
+    const deliverMessages = await typeUndelivered(context, 'Pay rent');
+    await editor.open({noteId: 'draft', draft: {folderId}});
+    await deliverMessages();
+    expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
+  });
+
+  test('does not change a note that the page has loaded again', async () => {
+    const context = await startEditor();
+    const {editor, noteId, readNote} = context;
+    const deliverMessages = await typeUndelivered(context, 'Pay rent');
+    await editor.open({noteId});
+    await deliverMessages();
+    expect(await readNote()).toMatchObject(editor.session.text);
+  });
+});
+
 test('a trashed note is reported as missing', async () => {
   const {store, editor, folderId, noteId} = await startEditor();
   await store.notes.trashNotes([{id: noteId, folderId}]);
