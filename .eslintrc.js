@@ -75,6 +75,14 @@ module.exports = {
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', {zones: importZones}],
     'import/order': ['error', {alphabetize: {order: 'asc'}}],
+    'no-restricted-imports': [
+      'error',
+      {
+        name: 'react',
+        importNames: ['useEffectEvent'],
+        message: 'It is stale in memo components. Use useLatestCallback.',
+      },
+    ],
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],
   },
   overrides: [

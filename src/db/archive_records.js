@@ -1,8 +1,8 @@
 // Reads and writes a library as the plain records that an archive holds.
 import {VERSION_COLUMNS} from './note_children';
-import {buildJsonObject, parseRecordRow, RECORD_COLUMNS} from './note_records';
+import {parseRecordRow, RECORD_COLUMNS} from './note_records';
 import {NOTE_COLUMNS} from './note_rows';
-import {buildInsert, pickColumns} from './statements';
+import {buildInsert, buildJsonObject, pickColumns} from './statements';
 
 const RECORD_FIELDS = [
   ...NOTE_COLUMNS,

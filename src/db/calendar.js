@@ -77,10 +77,9 @@ export async function listDayNotes(db, date, {after, limit}) {
        ORDER BY firstSortKey, serial LIMIT ?4
      )
      SELECT ${SUMMARY_COLUMNS}, kind, firstSortKey,
-       mood, weather, month, day, isLunar, isLeapMonth
+       mood, weather
      FROM page CROSS JOIN visible_notes AS note USING (serial)
      LEFT JOIN diary_meta ON diary_meta.noteId = note.id
-     LEFT JOIN anniversaries ON anniversaries.noteId = note.id
      ORDER BY firstSortKey, serial`,
     [
       [buildCalendarDay(date)],

@@ -2,7 +2,7 @@
 import {truncateText} from '../rules/graphemes';
 import {MAX_LIST_ITEM_LENGTH, MAX_VERSIONS_PER_NOTE} from '../rules/limits';
 import {createId} from '../utils/ids';
-import {buildInsert, pickColumns} from './statements';
+import {buildInsert, buildJsonObject, pickColumns} from './statements';
 
 export const ATTACHMENT_COLUMNS = [
   'id',
@@ -30,6 +30,13 @@ export const DETAIL_TABLES = {
     columns: ['month', 'day', 'isLunar', 'isLeapMonth', 'remindDaysBefore'],
   },
 };
+
+/** Returns a subquery for one detail of the row aliased as `note`, as JSON. */
+export function buildDetailSelect(property) {
+  const {tableName, columns} = DETAIL_TABLES[property];
+  return `(SELECT ${buildJsonObject(columns)} FROM ${tableName}
+           WHERE noteId = note.id)`;
+}
 
 export function buildDetailInserts(noteId, fields) {
   return Object.entries(DETAIL_TABLES)

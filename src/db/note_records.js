@@ -1,34 +1,21 @@
 // A note record is a note's columns together with `bodyHtml`, `diary`,
 // `anniversary` and `attachments`.
-import {ATTACHMENT_COLUMNS, DETAIL_TABLES} from './note_children';
+import {ATTACHMENT_COLUMNS, buildDetailSelect} from './note_children';
 import {parseNoteRow} from './note_rows';
-
-export function buildJsonObject(columns) {
-  return `json_object(${columns.map(column => `'${column}', ${column}`)})`;
-}
-
-function buildDetailSelect([property, {tableName, columns}]) {
-  return `(SELECT ${buildJsonObject(columns)} FROM ${tableName}
-           WHERE noteId = note.id) AS ${property}`;
-}
+import {buildJsonObject} from './statements';
 
 /** Selects a record from a gate view that is aliased as `note`. */
 export const RECORD_COLUMNS = `note.*,
   (SELECT bodyHtml FROM note_bodies WHERE noteId = note.id) AS bodyHtml,
-  ${Object.entries(DETAIL_TABLES).map(buildDetailSelect)},
+  ${buildDetailSelect('diary')} AS diary,
+  ${buildDetailSelect('anniversary')} AS anniversary,
   (SELECT json_group_array(${buildJsonObject(ATTACHMENT_COLUMNS)})
    FROM attachments WHERE noteId = note.id) AS attachments`;
 
 export function parseRecordRow(row) {
-  const anniversary = JSON.parse(row.anniversary);
   return {
     ...parseNoteRow(row),
     diary: JSON.parse(row.diary),
-    anniversary: anniversary && {
-      ...anniversary,
-      isLunar: Boolean(anniversary.isLunar),
-      isLeapMonth: Boolean(anniversary.isLeapMonth),
-    },
     attachments: JSON.parse(row.attachments),
   };
 }

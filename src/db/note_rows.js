@@ -5,6 +5,7 @@ import {isTodo} from '../rules/note_types';
 import {getRepeatDay} from '../rules/repeats';
 import {getNameSortKey} from '../rules/text_folding';
 import {toWallDate} from '../rules/wall_clock';
+import {buildDetailSelect} from './note_children';
 
 export const NOTE_DEFAULTS = {
   type: 'memo',
@@ -40,7 +41,17 @@ export const NOTE_COLUMNS = [
 /** Selects what a list needs from a gate view that is aliased as `note`. */
 export const SUMMARY_COLUMNS = `note.*,
   (SELECT thumbnailUri FROM attachments WHERE id = note.coverAttachmentId)
-    AS coverUri`;
+    AS coverUri,
+  ${buildDetailSelect('anniversary')} AS anniversary`;
+
+function parseAnniversary(json) {
+  const anniversary = JSON.parse(json);
+  return {
+    ...anniversary,
+    isLunar: Boolean(anniversary.isLunar),
+    isLeapMonth: Boolean(anniversary.isLeapMonth),
+  };
+}
 
 export function parseNoteRow(row) {
   return {
@@ -49,6 +60,7 @@ export function parseNoteRow(row) {
     done: Boolean(row.done),
     readOnly: Boolean(row.readOnly),
     deleted: Boolean(row.deleted),
+    anniversary: row.anniversary && parseAnniversary(row.anniversary),
   };
 }
 

@@ -1,7 +1,6 @@
 import {buildNoteInserts} from './note_inserts';
 import {getNextPosition} from './note_positions';
-import {buildJsonObject} from './note_records';
-import {buildInsert, buildUpdate} from './statements';
+import {buildInsert, buildJsonObject, buildUpdate} from './statements';
 
 /** Lists entries without their content. `note` is null if locked or deleted. */
 export async function listOutbox(db, userId) {

@@ -28,3 +28,7 @@ export function pickColumns(source, columns) {
   }
   return row;
 }
+
+export function buildJsonObject(columns) {
+  return `json_object(${columns.map(column => `'${column}', ${column}`)})`;
+}

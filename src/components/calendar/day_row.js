@@ -20,7 +20,7 @@ import {getKindColor, ITEM_KINDS} from './item_kinds';
 function listScheduleLabels(note, date, now) {
   const {alarmAt, dueAt, kind} = note;
   return [
-    kind === 'anniversary' && formatAnniversary(note),
+    kind === 'anniversary' && formatAnniversary(note.anniversary),
     isOverdue(note, now) && 'Overdue',
     dueAt && formatRelativeToDay(dueAt, date, now),
     isRepeating(note) && REPEAT_LABELS[note.repeat],

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
+import {formatAnniversaryCountdown} from '../../rules/anniversaries';
 import {formatWallClock} from '../../rules/date_labels';
 import {isOverdue} from '../../rules/due_dates';
 import {isRepeating, REPEAT_LABELS} from '../../rules/repeats';
@@ -16,10 +17,11 @@ export const NoteMeta = observer(function NoteMeta({
   suffix,
   fallback,
 }) {
-  const {now} = useStores().app;
+  const {now, today} = useStores().app;
   const isNoteOverdue = isOverdue(note, now);
   const color = isNoteOverdue ? background.dangerInk : background.mutedInk;
   const text = [
+    note.anniversary && formatAnniversaryCountdown(note.anniversary, today),
     isNoteOverdue && 'Overdue',
     note.dueAt && formatWallClock(note.dueAt, now),
     isRepeating(note) && REPEAT_LABELS[note.repeat],
