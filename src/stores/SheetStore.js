@@ -7,6 +7,14 @@ export const SheetStore = BaseModel.named('SheetStore')
   .actions(self => ({
     /** Resolves to the sheet's result, or to undefined if it was dismissed. */
     open(Component, props) {
+      // The second tap of a double tap arrives before the sheet covers its button.
+      const topSheet = self.stack.at(-1);
+      if (
+        topSheet?.Component === Component &&
+        topSheet.props?.title === props?.title
+      ) {
+        return Promise.resolve();
+      }
       return new Promise(resolve => {
         self.stack = [
           ...self.stack,

@@ -1,5 +1,5 @@
-import {expect, getButton, test} from './support/fixtures';
-import {openSeededFolder} from './support/lists';
+import {expect, getButton, openApp, test} from './support/fixtures';
+import {openSeededFolder, startTouch} from './support/lists';
 
 test('an open sheet stays on screen when the phone rotates', async ({page}) => {
   await openSeededFolder(page, {});
@@ -8,4 +8,27 @@ test('an open sheet stays on screen when the phone rotates', async ({page}) => {
   await page.setViewportSize({width: 844, height: 390});
 
   await expect(getButton(page, 'Delete folder')).toBeInViewport({ratio: 1});
+});
+
+async function swipeTitleDown(page, name) {
+  const touch = await startTouch(page.getByRole('heading', {name}));
+  await touch.moveBy(0, 80);
+  await touch.release();
+}
+
+test('swiping the title down closes a sheet', async ({page}) => {
+  await openApp(page);
+  await getButton(page, 'New folder').click();
+  await swipeTitleDown(page, 'New folder');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('swiping down asks before it discards typed text', async ({page}) => {
+  await openApp(page);
+  await getButton(page, 'New folder').click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('Garden');
+  await swipeTitleDown(page, 'New folder');
+
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
 });

@@ -24,7 +24,7 @@ export function ShareSheet({noteId}) {
 
   async function transferNote() {
     if (await sheets.open(TransferSheet, {noteId})) {
-      closeSheet();
+      closeSheet(true);
     }
   }
 

@@ -2,24 +2,30 @@ import {useContext} from 'react';
 import {Modal} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SheetContext} from './sheet_context';
-import {SheetLayer} from './sheet_layer';
+import {showKeyboardForAutoFocus} from './show_keyboard';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
 /** The full-screen counterpart of Sheet. Children draw their own background. */
 export function Overlay({onRequestClose, onShow, children}) {
-  const {index, close} = useContext(SheetContext);
+  const {isOpen, upperLayer, close} = useContext(SheetContext);
+
+  function handleShow() {
+    onShow?.();
+    showKeyboardForAutoFocus();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
-      onShow={onShow}
+      onShow={handleShow}
       onRequestClose={onRequestClose ?? (() => close())}>
       <GestureHandlerRootView>
-        {children}
-        <SheetLayer index={index + 1} />
+        {isOpen && children}
+        {upperLayer}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -9,12 +9,12 @@ import {
   RADIUS,
   RAISED_SHADOW,
 } from '../../theme/tokens';
-import {Text} from '../controls/text';
 import {useIsMotionEnabled} from '../hooks/use_is_motion_enabled';
 import {createThemedStyles} from '../hooks/use_theme';
 import {useWindowLayout} from '../hooks/use_window_layout';
 import {SheetContext} from './sheet_context';
-import {SheetLayer} from './sheet_layer';
+import {SheetHeader} from './sheet_header';
+import {showKeyboardForAutoFocus} from './show_keyboard';
 
 const CLOSE_ANIMATION = {duration: 140};
 const BACKDROP_PROPS = {role: 'button', 'aria-label': 'Close'};
@@ -38,7 +38,8 @@ export const Sheet = observer(function Sheet({
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const {contentWidth} = useWindowLayout();
-  const {index, actionSheetRef, remove} = useContext(SheetContext);
+  const {index, isOpen, upperLayer, actionSheetRef, close, remove} =
+    useContext(SheetContext);
   const maxWidth = Math.min(contentWidth, MAX_COLUMN_WIDTH);
 
   // ActionSheet repositions only when its content is laid out, so a change of
@@ -47,46 +48,53 @@ export const Sheet = observer(function Sheet({
 
   useLayoutEffect(() => actionSheetRef.current.show(), [actionSheetRef]);
 
+  function requestClose() {
+    if (onRequestClose?.() !== false) {
+      close();
+    }
+  }
+
   return (
     <ActionSheet
       ref={actionSheetRef}
       id={`sheet-${index}`}
       animated={useIsMotionEnabled()}
       closeAnimationConfig={CLOSE_ANIMATION}
-      headerAlwaysVisible
-      defaultOverlayOpacity={isDimmed ? 0.45 : 0}
+      // iOS sends no touches to a backdrop whose opacity is zero.
+      overlayColor={isDimmed ? 'black' : 'transparent'}
+      defaultOverlayOpacity={0.45}
       backdropProps={BACKDROP_PROPS}
       containerStyle={[styles.container, {height, maxWidth}]}
-      indicatorStyle={styles.indicator}
       ExtraOverlayComponent={
         <View style={styles.upperLayer} onLayout={toggleSpacer}>
-          <SheetLayer index={index + 1} />
+          {upperLayer}
         </View>
       }
+      onOpen={showKeyboardForAutoFocus}
       onRequestClose={onRequestClose}
       onClose={remove}>
-      <View style={[styles.header, {marginTop: spacerHeight}]}>
-        {leading}
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={2}
-          style={[styles.title, leading && styles.centeredTitle]}>
-          {title}
-        </Text>
-        {trailing}
-      </View>
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            bottom === 0 && styles.content,
-            contentStyle,
-          ]}>
-          {children}
-        </ScrollView>
-      ) : (
-        children
+      {isOpen && (
+        <>
+          <SheetHeader
+            title={title}
+            leading={leading}
+            trailing={trailing}
+            style={{marginTop: spacerHeight}}
+            onSwipeDown={requestClose}
+          />
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                bottom === 0 && styles.content,
+                contentStyle,
+              ]}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </>
       )}
     </ActionSheet>
   );
@@ -100,14 +108,5 @@ const useStyles = createThemedStyles(theme => ({
     boxShadow: RAISED_SHADOW,
   },
   upperLayer: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
-  indicator: {width: 38, height: 5, marginTop: 8, backgroundColor: theme.line},
-  header: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 8,
-  },
-  title: {flex: 1, paddingHorizontal: 8, paddingVertical: 4},
-  centeredTitle: {textAlign: 'center'},
   content: {paddingBottom: MARGIN},
 }));

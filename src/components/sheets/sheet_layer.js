@@ -6,14 +6,14 @@ import {SheetContext} from './sheet_context';
 import {ToastBar} from './toast_bar';
 
 /**
- * Renders the sheet at `index` of the stack, or the toast above the last one.
+ * Renders `presentedSheets[index]`, or the toast above the last sheet.
  * Each sheet contains the next layer, because iOS presents only nested modals.
  */
-export const SheetLayer = observer(function SheetLayer({index}) {
+export const SheetLayer = observer(function Layer({presentedSheets, index}) {
   const {sheets, toasts} = useStores();
-  const sheet = sheets.stack[index];
+  const sheet = presentedSheets[index];
 
-  const context = useMemo(() => {
+  const controls = useMemo(() => {
     const actionSheetRef = {current: null};
     const remove = () => sheets.remove(sheet);
     // A dismissal slides out; a choice takes effect without waiting for that.
@@ -24,8 +24,8 @@ export const SheetLayer = observer(function SheetLayer({index}) {
         sheets.remove(sheet, result);
       }
     }
-    return {index, actionSheetRef, close, remove};
-  }, [index, sheet, sheets]);
+    return {actionSheetRef, close, remove};
+  }, [sheet, sheets]);
 
   if (!sheet) {
     return <ToastBar isAboveSheet={index > 0} />;
@@ -35,6 +35,16 @@ export const SheetLayer = observer(function SheetLayer({index}) {
     sheets.remove(sheet);
     toasts.showError(error);
   }
+
+  const context = {
+    ...controls,
+    index,
+    // The Modal of a removed sheet can stay mounted briefly; its content must not.
+    isOpen: sheets.stack.includes(sheet),
+    upperLayer: (
+      <SheetLayer presentedSheets={presentedSheets} index={index + 1} />
+    ),
+  };
 
   return (
     <SheetContext key={sheet.id} value={context}>

@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DARK_THEME, MARGIN, RADIUS, RAISED_SHADOW} from '../../theme/tokens';
@@ -20,12 +19,6 @@ export const ToastBar = observer(function ToastBar({isAboveSheet}) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
   const toast = toasts.current;
-
-  useEffect(() => {
-    if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
-  }, [toast]);
 
   if (!toast) {
     return null;

@@ -6,7 +6,7 @@ import {CaptureLinkHandler} from '../../components/capture/capture_link_handler'
 import {useStores} from '../../components/hooks/use_stores';
 import {useTheme} from '../../components/hooks/use_theme';
 import {LockBoundary} from '../../components/locks/lock_boundary';
-import {SheetLayer} from '../../components/sheets/sheet_layer';
+import {SheetStack} from '../../components/sheets/sheet_stack';
 import {StartupScreen} from '../StartupScreen';
 import {RootStack} from './RootStack';
 
@@ -41,7 +41,7 @@ export const AppNavigator = observer(function AppNavigator() {
       ) : (
         <StartupScreen />
       )}
-      <SheetLayer index={0} />
+      <SheetStack />
       <CaptureLinkHandler />
     </NavigationContainer>
   );
