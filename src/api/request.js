@@ -1,10 +1,10 @@
 import {getUserMessage, UserError} from '../rules/user_error';
 
 const TIMEOUT_MS = 10000;
-const NO_CONNECTION_MESSAGE = 'No connection';
+export const NO_CONNECTION_MESSAGE = 'No connection';
 
 /** A failed request. `code` is undefined unless the server gave a reason. */
-export class ApiError extends UserError {
+class ApiError extends UserError {
   name = 'ApiError';
 
   constructor({code, message = NO_CONNECTION_MESSAGE, field} = {}) {

@@ -1,5 +1,5 @@
 import {Buffer} from 'buffer';
-import {getImageMimeType, listBodyAttachments} from '../rules/attachments';
+import {buildImageDataUrl, listBodyAttachments} from '../rules/attachments';
 import {BYTES_PER_MEGABYTE} from '../rules/limits';
 import {getDisplayTitle} from '../rules/note_preview';
 import {renderNoteHtml} from '../rules/note_rendering';
@@ -20,10 +20,8 @@ export async function buildSyncPayload(note, pictureFiles) {
     );
   }
   const textsByUri = await pictureFiles.readEncoded(fileUris);
-  const html = renderNoteHtml(
-    note,
-    ({fileUri}) =>
-      `data:${getImageMimeType(fileUri)};base64,${textsByUri[fileUri]}`,
+  const html = renderNoteHtml(note, ({fileUri}) =>
+    buildImageDataUrl(fileUri, textsByUri[fileUri]),
   );
   return {id: note.id, title: getDisplayTitle(note), tags: note.tags, html};
 }

@@ -2,12 +2,12 @@
 // base64 of each picture file by its URI.
 import {Buffer} from 'buffer';
 import pick from 'lodash/pick';
-import uniq from 'lodash/uniq';
 import * as v from 'valibot';
 import {listBodyAttachments} from '../rules/attachments';
 import {cleanHtml} from '../rules/html/clean_html';
 import {MAX_TRANSFER_BYTES} from '../rules/limits';
 import {NOTE_CONTENT_SCHEMA} from '../rules/note_schema';
+import {listFileUris} from '../rules/record_files';
 import {UserError} from '../rules/user_error';
 import {getPhotoFileUri} from '../theme/backgrounds/photo';
 import {formatSize} from '../utils/format_size';
@@ -49,12 +49,6 @@ function selectContent(note) {
     themeId: getPhotoFileUri(note.themeId) ? null : note.themeId,
     attachments: listBodyAttachments(note),
   };
-}
-
-function listFileUris({attachments}) {
-  return uniq(
-    attachments.flatMap(({fileUri, thumbnailUri}) => [fileUri, thumbnailUri]),
-  );
 }
 
 function serializePayload(note, files) {

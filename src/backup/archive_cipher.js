@@ -1,6 +1,7 @@
 import {Buffer} from 'buffer';
 import {normalizePassword} from '../rules/backup_password';
 import {UserError} from '../rules/user_error';
+import {encodeHex} from '../utils/hex';
 import {ARCHIVE_MESSAGES} from './archive_messages';
 
 // Fixed by the format version, so that an archive cannot demand more memory.
@@ -15,10 +16,8 @@ const NO_CIPHER = {
   decrypt: (path, bytes) => bytes,
 };
 
-const toHex = bytes => Buffer.from(bytes).toString('hex');
-
 export async function computeChecksum(crypto, bytes) {
-  return toHex(await crypto.computeSha256(bytes));
+  return encodeHex(await crypto.computeSha256(bytes));
 }
 
 /** An entry's path is its associated data, so entries cannot be swapped. */
@@ -54,13 +53,13 @@ export async function createCipher(crypto, password) {
   if (!password) {
     return NO_CIPHER;
   }
-  const salt = toHex(crypto.getRandomBytes(SALT_BYTES));
+  const salt = encodeHex(crypto.getRandomBytes(SALT_BYTES));
   const cipher = await deriveCipher(crypto, password, salt);
   const keyCheck = await cipher.encrypt(
     KEY_CHECK_PATH,
     Buffer.from(salt, 'hex'),
   );
-  return {...cipher, encryption: {salt, keyCheck: toHex(keyCheck)}};
+  return {...cipher, encryption: {salt, keyCheck: encodeHex(keyCheck)}};
 }
 
 /** Returns the cipher for a manifest's `encryption`, which can be null. */

@@ -2,8 +2,8 @@ import memoize from 'lodash/memoize';
 import {buildCandidateDelete, buildPasscodeAddition} from '../db/library_merge';
 import {addOrphanCandidates} from '../db/orphan_files';
 import {hashPasscode} from '../db/passcode_hashes';
+import {listFileUris, mapFileUris} from '../rules/record_files';
 import {createId} from '../utils/ids';
-import {listFileUris, mapFileUris} from './record_files';
 
 async function hashPasscodes(services, db, passcodes) {
   const hashes = [];

@@ -7,6 +7,7 @@ import {
 } from '../db/library_merge';
 import {buildNoteInserts} from '../db/note_inserts';
 import {QUICK_MEMOS_FOLDER} from '../rules/folders';
+import {mapAttachmentIds} from '../rules/note_copies';
 import {UserError} from '../rules/user_error';
 import {createId} from '../utils/ids';
 import {runImportTransaction} from './import_transaction';
@@ -29,10 +30,7 @@ function reassignIds(note, getNewId) {
   const reassignId = record => ({...record, id: getNewId(record.id)});
   const reassignBody = record => ({
     ...reassignId(record),
-    bodyHtml: record.bodyHtml.replace(
-      /(?<=<img data-attachment-id=")[^"]+/g,
-      getNewId,
-    ),
+    bodyHtml: mapAttachmentIds(record.bodyHtml, getNewId),
   });
   return {
     ...reassignBody(note),

@@ -4,7 +4,7 @@ import {buildDownloadPage, NOT_FOUND_PAGE} from './share_page';
 const TOKEN_ALPHABET = '0123456789abcdefghjkmnpqrstvwxyz';
 const TOKEN_LENGTH = 8;
 
-export const MAX_WRONG_GUESSES = 5;
+export const MAX_INVALID_TOKENS = 5;
 
 export function createShareToken(randomBytes) {
   return Array.from(
@@ -19,23 +19,23 @@ function normalizeToken(text) {
 
 /**
  * Returns `respond(target)`, which gives `{status, html}` or `{status, part}`.
- * `onExhausted` is called after the last wrong guess that is allowed.
+ * `onAttemptLimit` is called after MAX_INVALID_TOKENS distinct invalid tokens.
  */
-export function createShareResponder({token, parts, onExhausted}) {
+export function createShareResponder({token, parts, onAttemptLimit}) {
   const notFound = {status: '404 Not Found', html: NOT_FOUND_PAGE};
-  const wrongGuesses = new Set();
+  const invalidTokens = new Set();
 
   return function respond(target) {
     const [, segment = '', partNumber] = target.split('?')[0].split('/');
     // Browsers request "/" and names such as favicon.ico without being asked.
-    const isGuess = segment !== '' && !segment.includes('.');
-    if (!isGuess || wrongGuesses.size >= MAX_WRONG_GUESSES) {
+    const isToken = segment !== '' && !segment.includes('.');
+    if (!isToken || invalidTokens.size >= MAX_INVALID_TOKENS) {
       return notFound;
     }
     if (normalizeToken(segment) !== token) {
-      wrongGuesses.add(segment);
-      if (wrongGuesses.size === MAX_WRONG_GUESSES) {
-        onExhausted();
+      invalidTokens.add(segment);
+      if (invalidTokens.size === MAX_INVALID_TOKENS) {
+        onAttemptLimit();
       }
       return notFound;
     }

@@ -15,11 +15,11 @@ export async function getShareHost(tcp) {
 /** Serves the archive's `parts` on the local network. Returns `{url, stop}`. */
 export async function startShareServer(
   {tcp, files, crypto},
-  {parts, onDownloaded, onExhausted},
+  {parts, onDownloaded, onAttemptLimit},
 ) {
   const host = await getShareHost(tcp);
   const token = createShareToken(crypto.getRandomBytes);
-  const respond = createShareResponder({token, parts, onExhausted});
+  const respond = createShareResponder({token, parts, onAttemptLimit});
   const sockets = new Set();
 
   const server = tcp.createServer(async socket => {

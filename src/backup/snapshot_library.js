@@ -1,13 +1,13 @@
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import {getLockedFolderIds, listFolderRecords} from '../db/archive_records';
-import {APP_PASSCODE_KEY} from '../db/gate';
-import {getMetadata} from '../db/metadata';
+import {APP_SCOPE} from '../db/gate';
+import {hasPasscode} from '../db/passcodes';
 import {parseBody} from '../rules/html/parse_body';
 import {buildPreview, getDisplayTitle} from '../rules/note_preview';
+import {listFileUris} from '../rules/record_files';
 import {encodeJson, getChunkPath, LIBRARY_PATH} from './archive_format';
 import {forEachNoteChunk} from './note_chunks';
-import {listFileUris} from './record_files';
 import {ARCHIVED_SETTING_NAMES} from './record_schemas';
 
 function getRecordName(record) {
@@ -63,8 +63,7 @@ export function snapshotLibrary(
       await listFolderRecords(transaction),
       folder => lockedIds.has(folder.id),
     );
-    const hasAppPasscode =
-      (await getMetadata(transaction, APP_PASSCODE_KEY)) !== null;
+    const hasAppPasscode = await hasPasscode(transaction, APP_SCOPE);
     await addFileEntries(folders);
     const chunkCount = await forEachNoteChunk(
       transaction,

@@ -14,7 +14,3 @@ export function buildMetadataWrite(key, value) {
   }
   return ['REPLACE INTO metadata VALUES (?, ?)', [key, JSON.stringify(value)]];
 }
-
-export function setMetadata(db, key, value) {
-  return db.batch([buildMetadataWrite(key, value)]);
-}

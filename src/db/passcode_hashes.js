@@ -1,6 +1,7 @@
 // A hash is "scrypt$N$r$p$nonce$digest". The scrypt salt is the library's salt
 // followed by the hash's own nonce, so equal passcodes have different hashes.
 import {Buffer} from 'buffer';
+import {encodeHex} from '../utils/hex';
 import {createId} from '../utils/ids';
 import {getMetadata} from './metadata';
 
@@ -9,16 +10,14 @@ const RANDOM_BYTE_COUNT = 16;
 const SCRYPT_COST = {N: 16384, r: 8, p: 1};
 const HASH_PATTERN = /^scrypt\$(\d+)\$(\d+)\$(\d+)\$(\w{32})\$(\w{64})$/;
 
-const toHex = bytes => Buffer.from(bytes).toString('hex');
-
 function createRandomHex(services) {
-  return toHex(services.crypto.getRandomBytes(RANDOM_BYTE_COUNT));
+  return encodeHex(services.crypto.getRandomBytes(RANDOM_BYTE_COUNT));
 }
 
 async function createSaltRecord(services, db) {
   const record = {
     secretName: `${SALT_KEY}.${createId()}`,
-    spare: createRandomHex(services),
+    fallbackSalt: createRandomHex(services),
   };
   // Of two concurrent calls, the first one's salt is kept.
   await db.query('INSERT OR IGNORE INTO metadata VALUES (?, ?)', [
@@ -30,13 +29,13 @@ async function createSaltRecord(services, db) {
 
 /** An empty or failing keychain must not make a known passcode stop working. */
 async function getSalt(services, db) {
-  const {secretName, spare} =
+  const {secretName, fallbackSalt} =
     (await getMetadata(db, SALT_KEY)) ?? (await createSaltRecord(services, db));
   const salt = await services.keychain.getSecret(secretName).catch(() => null);
   if (salt === null) {
-    await services.keychain.setSecret(secretName, spare).catch(() => {});
+    await services.keychain.setSecret(secretName, fallbackSalt).catch(() => {});
   }
-  return salt ?? spare;
+  return salt ?? fallbackSalt;
 }
 
 /** Call before deleting the library of `db`; the keychain would outlive it. */
@@ -77,7 +76,7 @@ export async function hashPasscode(services, db, passcode) {
     nonce,
     cost: SCRYPT_COST,
   });
-  return ['scrypt', N, r, p, nonce, toHex(digest)].join('$');
+  return ['scrypt', N, r, p, nonce, encodeHex(digest)].join('$');
 }
 
 export async function matchesHash(services, db, passcode, hash) {

@@ -4,7 +4,7 @@ import {
 } from '../rules/reminders';
 import {APP_PASSCODE_KEY} from './gate';
 
-// Bypasses the gate, because a locked note must still ring. It selects no text
+// Bypasses the gate, because a locked note's alarm fires. It selects no text
 // that has a passcode, even while unlocked: a notification outlives the unlock.
 const REMINDER_NOTES = `(
   SELECT id AS noteId, type, done, deadline, alarmAt, nextNoteId, isProtected,

@@ -4,7 +4,7 @@ import {HIGHLIGHT_COLORS, TEXT_COLORS} from '../theme/text_colors';
 import {LIGHT_THEME, MARGIN, MAX_COLUMN_WIDTH} from '../theme/tokens';
 import {getColorForm, getNoteMetrics} from './note_metrics';
 
-/** Returns the style sheet that gives page/page.css one note's look. */
+/** Returns the style sheet that sets page/page.css's variables for one note. */
 export function buildAppearanceCss(noteStyle, {fontScale, isMotionEnabled}) {
   const {background, font, palette} = noteStyle;
   const metrics = getNoteMetrics(noteStyle, fontScale);

@@ -22,6 +22,10 @@ export function getImageMimeType(fileName) {
   return getFileExtension(fileName) === 'png' ? 'image/png' : 'image/jpeg';
 }
 
+export function buildImageDataUrl(fileName, base64) {
+  return `data:${getImageMimeType(fileName)};base64,${base64}`;
+}
+
 /** Returns the attachments in reading order, without those kept for Undo. */
 export function listBodyAttachments({bodyHtml, attachments}) {
   const attachmentsById = keyBy(attachments, 'id');

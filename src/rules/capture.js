@@ -1,13 +1,12 @@
 // Converts text from Quick Memo or the add row into note fields.
 import {findChips, splitAtChips} from './capture_chips';
-import {truncateText} from './graphemes';
 import {
   buildChecklistHtml,
   convertTextToHtml,
   normalizeText,
   splitLines,
 } from './html/text_to_html';
-import {MAX_TITLE_LENGTH} from './limits';
+import {splitLongTitle} from './note_titles';
 import {getDatePart, getTimePart} from './wall_clock';
 
 const CAPTURE_LINK_PATTERN = /^tuckleaf:\/*(memo|todo)\/?(?:\?(.*))?$/is;
@@ -24,14 +23,6 @@ function removeChipPhrases(line, chips) {
     .map(segment => segment.text.trimEnd())
     .join('')
     .trim();
-}
-
-/** Splits `text` at the title limit, between words where there is a space. */
-export function splitLongTitle(text) {
-  const head = truncateText(text, MAX_TITLE_LENGTH);
-  const spaceIndex = head === text ? -1 : text.lastIndexOf(' ', head.length);
-  const title = spaceIndex > 0 ? text.slice(0, spaceIndex) : head;
-  return {title, overflow: text.slice(title.length).trimStart()};
 }
 
 /** The first line is the title, and each further line is a sub-item. */

@@ -2,16 +2,20 @@ import {createId} from '../utils/ids';
 
 const ATTACHMENT_ID_PATTERN = /(<img [^>]*data-attachment-id=")([^"]*)/g;
 
+export function mapAttachmentIds(bodyHtml, mapId) {
+  return bodyHtml.replace(
+    ATTACHMENT_ID_PATTERN,
+    (match, prefix, attachmentId) => prefix + mapId(attachmentId),
+  );
+}
+
 /** Returns `record` as a new note with new ids. Both share attachment files. */
 export function copyNoteRecord(record) {
   const newIds = new Map();
-  const bodyHtml = record.bodyHtml.replace(
-    ATTACHMENT_ID_PATTERN,
-    (match, prefix, attachmentId) => {
-      newIds.set(attachmentId, newIds.get(attachmentId) ?? createId());
-      return prefix + newIds.get(attachmentId);
-    },
-  );
+  const bodyHtml = mapAttachmentIds(record.bodyHtml, attachmentId => {
+    newIds.set(attachmentId, newIds.get(attachmentId) ?? createId());
+    return newIds.get(attachmentId);
+  });
   const createdAt = Date.now();
   return {
     ...record,

@@ -2,6 +2,7 @@
 // It does not sanitize HTML, so each bodyHtml must also pass through cleanHtml.
 import {isExists} from 'date-fns/isExists';
 import * as v from 'valibot';
+import {ATTACHMENT_KIND_LABELS} from './attachments';
 import {isWithinLength} from './graphemes';
 import {
   MAX_FONT_SIZE,
@@ -68,9 +69,9 @@ const WALL_CLOCK_SCHEMA = v.pipe(v.string(), v.check(isWallClock));
 const FINITE_NUMBER_SCHEMA = v.pipe(v.number(), v.finite());
 const DIMENSION_SCHEMA = v.pipe(FINITE_NUMBER_SCHEMA, v.minValue(1));
 
-export const ATTACHMENT_SCHEMA = v.object({
+const ATTACHMENT_SCHEMA = v.object({
   id: ID_SCHEMA,
-  kind: v.picklist(['photo', 'drawing', 'map']),
+  kind: v.picklist(Object.keys(ATTACHMENT_KIND_LABELS)),
   fileUri: FILE_URI_SCHEMA,
   thumbnailUri: FILE_URI_SCHEMA,
   width: DIMENSION_SCHEMA,
@@ -105,7 +106,7 @@ const VERSION_SCHEMA = v.object({
   bodyHtml: v.string(),
 });
 
-/** A note's content, without the fields that place it in a library. */
+/** A note's content, without the fields that are library-specific. */
 export const NOTE_CONTENT_SCHEMA = v.object({
   type: v.picklist(Object.keys(NOTE_TYPE_LABELS)),
   title: TITLE_SCHEMA,

@@ -103,7 +103,7 @@ export function selectSoonestReminders(
     ...anniversaries.map(buildAnniversaryReminder),
     ...dueDates.map(buildOverdueReminder),
   ];
-  // When the clocks go back, a later wall-clock time can have rung already.
+  // When the clocks go back, a later wall-clock time can have fired already.
   return sortBy(reminders, 'at')
     .filter(reminder => reminder.at > timestamp)
     .slice(0, MAX_SCHEDULED_REMINDERS);
@@ -111,7 +111,7 @@ export function selectSoonestReminders(
 
 /**
  * The two times differ after the clocks go forward or the phone travels east:
- * the wall-clock time is skipped, while the notification is still to ring.
+ * the wall-clock time is skipped, while the notification is still pending.
  */
 export function hasElapsed({id, at}, timestamp) {
   return (
@@ -120,7 +120,7 @@ export function hasElapsed({id, at}, timestamp) {
   );
 }
 
-/** Tells whether an elapsed reminder is still valid for its row in `notes`. */
+/** Returns whether an elapsed reminder is still valid for its row in `notes`. */
 export function isStillValid(reminder, notes) {
   const {kind, wallClock, noteId} = parseReminderId(reminder.id);
   if (noteId === null) {

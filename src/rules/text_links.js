@@ -53,7 +53,7 @@ function findPhoneLinks(text, regionCode) {
     .map(({start, end, value, number}) => ({
       start,
       end,
-      // A local number is dialled as written, since its region is a guess.
+      // A local number is dialled as written, since its region is inferred.
       url: toPhoneUrl(value.includes('+') ? number.number : value),
     }));
 }

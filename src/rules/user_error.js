@@ -6,7 +6,7 @@ export class UserError extends Error {
 const DISK_FULL_PATTERN =
   /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space|quota/i;
 
-export function isDiskFullError(error) {
+function isDiskFullError(error) {
   return DISK_FULL_PATTERN.test(`${error.name} ${error.message}`);
 }
 

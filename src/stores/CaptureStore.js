@@ -1,4 +1,3 @@
-import {reaction} from 'mobx';
 import {addDisposer, flow} from 'mobx-state-tree';
 import {getNextPosition} from '../db/note_positions';
 import {updateNote} from '../db/note_updates';
@@ -7,6 +6,7 @@ import {QUICK_MEMOS_FOLDER} from '../rules/folders';
 import {getUserMessage} from '../rules/user_error';
 import {STICKY_COLORS, STICKY_FONT} from '../theme/sticky_notes';
 import {createAutosave} from '../utils/autosave';
+import {addReaction} from './add_reaction';
 import {CaptureDraft} from './models/CaptureDraft';
 
 /** Quick Memo. It only writes, so it also works while everything is locked. */
@@ -77,14 +77,12 @@ export const CaptureStore = CaptureDraft.named('CaptureStore')
     return {
       afterAttach() {
         addDisposer(self, autosave.cancel);
-        addDisposer(
+        addReaction(
           self,
-          reaction(() => self.root.app.is_foreground, autosave.schedule.flush),
+          () => self.root.app.is_foreground,
+          autosave.schedule.flush,
         );
-        addDisposer(
-          self,
-          reaction(() => self.root.library.id, self.discardDraft),
-        );
+        addReaction(self, () => self.root.library.id, self.discardDraft);
       },
 
       discardDraft() {

@@ -1,9 +1,9 @@
 import union from 'lodash/union';
-import {reaction} from 'mobx';
-import {addDisposer, flow, isAlive, types} from 'mobx-state-tree';
+import {flow, isAlive, types} from 'mobx-state-tree';
 import {getNote, getNoteFolderId} from '../db/note_records';
 import {NOTE_DEFAULTS} from '../db/note_rows';
 import {isBlankNote} from '../rules/blank_notes';
+import {addReaction} from './add_reaction';
 import {BaseModel} from './models/BaseModel';
 import {EditorCommands} from './models/EditorCommands';
 import {EditorPage} from './models/EditorPage';
@@ -94,17 +94,17 @@ export const EditorStore = BaseModel.named('EditorStore')
 
     return {
       afterAttach() {
-        const observe = (getValue, effect) =>
-          addDisposer(self, reaction(getValue, effect));
-        observe(
+        addReaction(
+          self,
           () => self.is_readable,
           isReadable => (isReadable ? self.loadSession() : self.closeSession()),
         );
-        observe(
+        addReaction(
+          self,
           () => self.root.app.is_foreground,
           () => self.session?.save(),
         );
-        observe(() => self.db, self.cancelSaves);
+        addReaction(self, () => self.db, self.cancelSaves);
       },
 
       beforeDestroy() {

@@ -1,6 +1,5 @@
 import difference from 'lodash/difference';
 import {flow, isAlive} from 'mobx-state-tree';
-import {listFileUris} from '../backup/record_files';
 import {openDatabase} from '../db/database';
 import {setUnlockedScopes} from '../db/gate';
 import {getLibraryDirectory} from '../db/library_paths';
@@ -10,6 +9,7 @@ import {
   listOrphanFiles,
   removeOrphanCandidate,
 } from '../db/orphan_files';
+import {listFileUris} from '../rules/record_files';
 import {createId} from '../utils/ids';
 import {BaseModel} from './models/BaseModel';
 

@@ -1,11 +1,11 @@
 import difference from 'lodash/difference';
 import union from 'lodash/union';
-import {reaction} from 'mobx';
-import {addDisposer, flow, types} from 'mobx-state-tree';
+import {flow, types} from 'mobx-state-tree';
 import {APP_SCOPE} from '../db/gate';
 import {countDownWaits, getAttempts} from '../db/passcode_attempts';
 import {hashPasscode} from '../db/passcode_hashes';
 import {hasPasscode, setPasscode, verifyPasscode} from '../db/passcodes';
+import {addReaction} from './add_reaction';
 import {AutoLock} from './models/AutoLock';
 import {BaseModel} from './models/BaseModel';
 import {BiometricUnlock} from './models/BiometricUnlock';
@@ -73,7 +73,8 @@ export const LockStore = BaseModel.named('LockStore')
     }
 
     function lockRemovedFolders(getFolders) {
-      return reaction(
+      addReaction(
+        self,
         () => getFolders().map(folder => folder.id),
         (ids, previousIds) => closeScopes(difference(previousIds, ids)),
       );
@@ -92,14 +93,8 @@ export const LockStore = BaseModel.named('LockStore')
     return {
       afterAttach() {
         const {folders} = self.root;
-        addDisposer(
-          self,
-          lockRemovedFolders(() => folders.active),
-        );
-        addDisposer(
-          self,
-          lockRemovedFolders(() => folders.trashed),
-        );
+        lockRemovedFolders(() => folders.active);
+        lockRemovedFolders(() => folders.trashed);
       },
 
       load: flow(function* () {

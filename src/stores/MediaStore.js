@@ -1,5 +1,7 @@
-import {observable, reaction} from 'mobx';
-import {addDisposer, types} from 'mobx-state-tree';
+import {observable} from 'mobx';
+import {types} from 'mobx-state-tree';
+import {listFileUris} from '../rules/record_files';
+import {addReaction} from './add_reaction';
 import {MediaPermissions} from './media/MediaPermissions';
 import {PhotoImport} from './media/PhotoImport';
 import {PinSearch} from './media/PinSearch';
@@ -20,9 +22,7 @@ export const MediaStore = PhotoImport.named('MediaStore')
   .views(self => ({
     /** Files that no row references yet, and that clean-up must keep. */
     get suspended_file_uris() {
-      return [...self.suspended_work.values()]
-        .flatMap(({attachments = []}) => attachments)
-        .flatMap(({fileUri, thumbnailUri}) => [fileUri, thumbnailUri]);
+      return [...self.suspended_work.values()].flatMap(listFileUris);
     },
   }))
   .actions(self => {
@@ -34,10 +34,7 @@ export const MediaStore = PhotoImport.named('MediaStore')
       afterAttach() {
         // Suspended attachments name files of the library that they were made in.
         const getLibraryId = () => self.root.library.id;
-        addDisposer(
-          self,
-          reaction(getLibraryId, () => self.suspended_work.clear()),
-        );
+        addReaction(self, getLibraryId, () => self.suspended_work.clear());
       },
 
       sendNoteByMail: noteId => runCommand(sendNoteByMail, noteId),

@@ -1,5 +1,5 @@
-import {reaction} from 'mobx';
-import {addDisposer, types} from 'mobx-state-tree';
+import {types} from 'mobx-state-tree';
+import {addReaction} from './add_reaction';
 import {BaseModel} from './models/BaseModel';
 import {AccountStore} from './online/AccountStore';
 import {InboxStore} from './online/InboxStore';
@@ -24,12 +24,10 @@ export const OnlineStore = BaseModel.named('OnlineStore')
   }))
   .actions(self => ({
     afterAttach() {
-      addDisposer(
+      addReaction(
         self,
-        reaction(
-          () => self.is_app_in_use,
-          () => self.root.toasts.reportFailure(self.refresh()),
-        ),
+        () => self.is_app_in_use,
+        () => self.root.toasts.reportFailure(self.refresh()),
       );
     },
 

@@ -1,11 +1,11 @@
-import {reaction} from 'mobx';
 import {addDisposer, isAlive} from 'mobx-state-tree';
 import pLimit from 'p-limit';
 import {parseReminderId} from '../rules/reminders';
+import {addReaction} from './add_reaction';
 import {BaseModel} from './models/BaseModel';
 import {createReminderScheduler, planReminders} from './reminder_planner';
 
-/** Keeps the system's notifications in step with the library. */
+/** Synchronizes the system's scheduled notifications with the database. */
 export const ReminderStore = BaseModel.named('ReminderStore')
   .volatile(() => ({
     permission: null,
@@ -73,22 +73,22 @@ export const ReminderStore = BaseModel.named('ReminderStore')
     return {
       afterAttach() {
         const {app, library, settings} = self.root;
-        [
-          reaction(
-            () => [
-              library.revision,
-              app.now,
-              app.is_foreground,
-              settings.overdueAlarm,
-            ],
-            () => self.refresh(),
-          ),
-          reaction(
-            () => self.should_request_permission,
-            shouldRequest => shouldRequest && self.requestPermission(),
-          ),
-          notifier.subscribe(self.setTappedId),
-        ].forEach(dispose => addDisposer(self, dispose));
+        addReaction(
+          self,
+          () => [
+            library.revision,
+            app.now,
+            app.is_foreground,
+            settings.overdueAlarm,
+          ],
+          () => self.refresh(),
+        );
+        addReaction(
+          self,
+          () => self.should_request_permission,
+          shouldRequest => shouldRequest && self.requestPermission(),
+        );
+        addDisposer(self, notifier.subscribe(self.setTappedId));
       },
 
       load() {

@@ -1,9 +1,9 @@
 import xor from 'lodash/xor';
-import {reaction} from 'mobx';
-import {addDisposer, types} from 'mobx-state-tree';
+import {types} from 'mobx-state-tree';
 import {searchNotes} from '../db/search';
 import {listTags} from '../db/tags';
 import {parseSearchTerms} from '../rules/search_tokens';
+import {addReaction} from './add_reaction';
 import {LiveQuery} from './models/LiveQuery';
 import {PagedQuery} from './models/PagedQuery';
 
@@ -42,10 +42,7 @@ export const SearchStore = PagedQuery.named('SearchStore')
   .actions(self => ({
     afterAttach() {
       // The query can quote the content of a folder that has just locked.
-      addDisposer(
-        self,
-        reaction(() => self.root.library.lock_revision, self.clearQuery),
-      );
+      addReaction(self, () => self.root.library.lock_revision, self.clearQuery);
     },
     fetchPage(page) {
       return searchNotes(self.db, self.parameters, page);

@@ -1,6 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import {reaction} from 'mobx';
-import {addDisposer, types} from 'mobx-state-tree';
+import {types} from 'mobx-state-tree';
 import {
   countTrashedNotes,
   emptyTrash,
@@ -12,6 +11,7 @@ import {
   restoreFolder,
   restoreNotes,
 } from '../db/trash';
+import {addReaction} from './add_reaction';
 import {BaseModel} from './models/BaseModel';
 import {LiveQuery} from './models/LiveQuery';
 import {PagedQuery} from './models/PagedQuery';
@@ -64,12 +64,10 @@ export const TrashStore = BaseModel.named('TrashStore')
 
     return {
       afterAttach() {
-        addDisposer(
+        addReaction(
           self,
-          reaction(
-            () => self.root.app.today,
-            () => self.db && reportFailure(purgeExpiredTrash(self.db)),
-          ),
+          () => self.root.app.today,
+          () => self.db && reportFailure(purgeExpiredTrash(self.db)),
         );
       },
       async load() {

@@ -1,4 +1,4 @@
-// The one place that works out which notifications the system should hold.
+// Computes the scheduled notifications from the database.
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import {

@@ -1,3 +1,4 @@
+import {isAlive} from 'mobx-state-tree';
 import {getNote} from '../../src/db/note_records';
 import {decodeMessage, encodeMessage} from '../../src/editor/messages';
 import {addCleanup} from './cleanup';
@@ -11,7 +12,10 @@ import {startStoreWithNote} from './locked_store';
 export function connectPage(store, transport = deliver => deliver()) {
   const {page} = store.editor;
   const notePage = createNotePage((type, fields) =>
-    transport(() => page.receiveMessage(encodeMessage(type, fields)), fields),
+    transport(
+      () => isAlive(page) && page.receiveMessage(encodeMessage(type, fields)),
+      fields,
+    ),
   );
   page.setHost({
     postMessage: json => notePage.handleMessage(decodeMessage(json)),

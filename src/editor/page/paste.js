@@ -22,7 +22,7 @@ function convertToNoteHtml(editor, {html, text}) {
   if (cleanedHtml) {
     return cleanedHtml;
   }
-  // Checking before the conversion refuses a huge text at once.
+  // Checking before the conversion rejects oversized text early.
   assertBodySize(text);
   const noteHtml = convertTextToHtml(text);
   assertBodySize(noteHtml);

@@ -2,6 +2,10 @@
 const CHECKED_ITEM_TAG = '<li data-checked="true">';
 const UNCHECKED_ITEM_TAG = '<li data-checked="false">';
 
+export function hasCheckedItems(bodyHtml) {
+  return bodyHtml.includes(CHECKED_ITEM_TAG);
+}
+
 export function uncheckAllItems(bodyHtml) {
   return bodyHtml.replaceAll(CHECKED_ITEM_TAG, UNCHECKED_ITEM_TAG);
 }

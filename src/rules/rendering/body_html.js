@@ -4,9 +4,9 @@ import {escapeUTF8} from 'entities/escape';
 import {parseDocument} from 'htmlparser2';
 import {HIGHLIGHT_COLORS, TEXT_COLORS} from '../../theme/text_colors';
 import {LIGHT_THEME} from '../../theme/tokens';
+import {isAllowedUrl} from '../link_urls';
 import {getCheckMarker} from './check_marker';
 
-const SAFE_LINK_PATTERN = /^(https?|mailto|tel):/i;
 const ALIGNMENT_PATTERN = /text-align: ?(center|right|justify)/;
 const VOID_TAGS = new Set(['br', 'hr', 'img']);
 const CELL_STYLE = `border:1px solid ${LIGHT_THEME.muted};padding:2px 8px;text-align:left;vertical-align:top`;
@@ -55,7 +55,7 @@ function getAttributes(element, tagName) {
     attribs['data-type'] === 'taskList' && 'list-style:none;padding-left:16px',
   ];
   return {
-    href: SAFE_LINK_PATTERN.test(attribs.href) && attribs.href,
+    href: isAllowedUrl(attribs.href) && attribs.href,
     'data-checked': attribs['data-checked'],
     start: Number(attribs.start),
     colspan: Number(attribs.colspan),

@@ -8,23 +8,23 @@ const MAX_MAGNITUDE = 1e5;
 
 const createRangeSchema = minimum =>
   v.pipe(v.number(), v.minValue(minimum), v.maxValue(MAX_MAGNITUDE));
-const CoordinateSchema = createRangeSchema(-MAX_MAGNITUDE);
-const PositiveSchema = createRangeSchema(1 / MAX_MAGNITUDE);
-const PointSchema = v.tuple([CoordinateSchema, CoordinateSchema]);
+const COORDINATE_SCHEMA = createRangeSchema(-MAX_MAGNITUDE);
+const POSITIVE_SCHEMA = createRangeSchema(1 / MAX_MAGNITUDE);
+const POINT_SCHEMA = v.tuple([COORDINATE_SCHEMA, COORDINATE_SCHEMA]);
 
-const StrokesJsonSchema = v.pipe(
+const STROKES_JSON_SCHEMA = v.pipe(
   v.string(),
   v.parseJson(),
   v.object({
-    width: PositiveSchema,
-    height: PositiveSchema,
+    width: POSITIVE_SCHEMA,
+    height: POSITIVE_SCHEMA,
     strokes: v.array(
       v.object({
         color: v.pipe(v.string(), v.hexColor()),
-        size: PositiveSchema,
-        origin: PointSchema,
-        scale: PositiveSchema,
-        points: v.pipe(v.array(PointSchema), v.nonEmpty()),
+        size: POSITIVE_SCHEMA,
+        origin: POINT_SCHEMA,
+        scale: POSITIVE_SCHEMA,
+        points: v.pipe(v.array(POINT_SCHEMA), v.nonEmpty()),
       }),
     ),
   }),
@@ -40,7 +40,7 @@ export function serializeStrokes(strokes, {width, height}) {
 
 /** Returns the strokes, and the size of the canvas that they were saved on. */
 export function parseStrokes(strokesJson) {
-  const {success, output} = v.safeParse(StrokesJsonSchema, strokesJson);
+  const {success, output} = v.safeParse(STROKES_JSON_SCHEMA, strokesJson);
   if (!success) {
     throw new UserError('This picture can be viewed, but no longer edited.');
   }

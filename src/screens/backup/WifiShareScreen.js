@@ -60,7 +60,7 @@ export const WifiShareScreen = observer(function WifiShareScreen() {
             icon={WifiOff}
             title="Not sharing"
             message={
-              share.has_too_many_guesses
+              share.is_attempt_limit_reached
                 ? 'Sharing stopped because several wrong addresses were tried. Start again for a new one.'
                 : 'Sharing runs only while this screen is open, and has a new address each time.'
             }>

@@ -20,7 +20,8 @@ export const clampToWorld = point =>
   point.map(value => clamp(value, 0, WORLD_SIZE));
 
 /**
- * Where the map looks. A gesture moves `view` on every frame, but only shifts
+ * The map's center and zoom.
+ * A gesture moves `view` on every frame, but only shifts
  * the rendered `scene`, which is rebuilt when it no longer covers the view.
  */
 export const MapCamera = types
@@ -123,7 +124,7 @@ export const MapCamera = types
         refreshSceneIfDrifted();
       },
 
-      /** One frame of a pinch; the ground under `focalPoint` stays there. */
+      /** One frame of a pinch; the world point at `focalPoint` stays fixed. */
       scaleBy(factor, focalPoint) {
         const worldPoint = toWorldPoint(self.view, focalPoint);
         setCamera(self.center, self.zoom + Math.log2(factor));

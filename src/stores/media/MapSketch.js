@@ -63,10 +63,10 @@ export const MapSketch = types
       const position = yield getEnv(self).location.getPosition();
       self.is_locating = false;
       self.device_position = position;
-      // A fix can take seconds, and must not move a map that is in use.
-      const isUntouched =
+      // Geolocation can take seconds, and must not move an edited map.
+      const isUnmodified =
         center === self.center && pin === self.pin && strokes === self.strokes;
-      if (position && isUntouched) {
+      if (position && isUnmodified) {
         yield self.moveTo(position, Math.max(self.zoom, REGION_ZOOM));
       }
       return position !== null;

@@ -1,6 +1,7 @@
 import {Buffer} from 'buffer';
+import {NO_CONNECTION_MESSAGE} from '../../api/request';
 import {getNote} from '../../db/note_records';
-import {getImageMimeType} from '../../rules/attachments';
+import {buildImageDataUrl} from '../../rules/attachments';
 import {getDisplayTitle} from '../../rules/note_preview';
 import {
   getPictureFileName,
@@ -37,7 +38,7 @@ async function loadSharedNote(library, noteId) {
 
 export async function sendNoteByMail({library, locks, services}, noteId) {
   if (!(await services.network.isOnline())) {
-    throw new UserError('No connection');
+    throw new UserError(NO_CONNECTION_MESSAGE);
   }
   const {note, title, text, files} = await loadSharedNote(library, noteId);
   const mail = {subject: title, html: renderNoteFragment(note), text, files};
@@ -57,7 +58,7 @@ export async function printNote({library, locks, services}, noteId) {
     const bytes = Buffer.from(await services.files.readBytes(path));
     dataUrls.set(
       attachmentId,
-      `data:${getImageMimeType(path)};base64,${bytes.toString('base64')}`,
+      buildImageDataUrl(path, bytes.toString('base64')),
     );
   }
   const html = renderNoteHtml(note, ({id}) => dataUrls.get(id));

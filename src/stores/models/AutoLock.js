@@ -1,6 +1,6 @@
-import {reaction} from 'mobx';
-import {addDisposer, getParent} from 'mobx-state-tree';
+import {getParent} from 'mobx-state-tree';
 import {countDownWaits} from '../../db/passcode_attempts';
+import {addReaction} from '../add_reaction';
 import {BaseModel} from './BaseModel';
 
 const PROMPT_TIMEOUT_MS = 2 * 60 * 1000;
@@ -31,7 +31,7 @@ export const AutoLock = BaseModel.named('AutoLock')
   }))
   .actions(self => {
     const openPrompts = new Set();
-    // The prompt that the current stay in the background is attributed to. It
+    // The prompt that the current background period is attributed to. It
     // is kept after it settles: Android delivers a result before it resumes.
     let backgroundPrompt = null;
 
@@ -59,18 +59,13 @@ export const AutoLock = BaseModel.named('AutoLock')
 
     return {
       afterAttach() {
-        addDisposer(
+        addReaction(
           self,
-          reaction(
-            () => self.root.app.is_foreground,
-            isForeground =>
-              isForeground ? handleForeground() : handleBackground(),
-          ),
+          () => self.root.app.is_foreground,
+          isForeground =>
+            isForeground ? handleForeground() : handleBackground(),
         );
-        addDisposer(
-          self,
-          reaction(() => self.needs_cover, self.updateCover),
-        );
+        addReaction(self, () => self.needs_cover, self.updateCover);
       },
 
       beforeDestroy() {

@@ -1,6 +1,6 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 
-/** Gives a store or model its services, its siblings and the open database. */
+/** Gives a store or model its services, the root store and the open database. */
 export const BaseModel = types.model('BaseModel').views(self => ({
   get root() {
     return getRoot(self);

@@ -1,5 +1,4 @@
-import {reaction} from 'mobx';
-import {addDisposer, flow, getParent} from 'mobx-state-tree';
+import {flow, getParent} from 'mobx-state-tree';
 import {
   getBiometricKeyNames,
   setBiometricKeyName,
@@ -7,6 +6,7 @@ import {
 import {clearAttempts, getAttempts} from '../../db/passcode_attempts';
 import {UserError} from '../../rules/user_error';
 import {createId} from '../../utils/ids';
+import {addReaction} from '../add_reaction';
 import {BaseModel} from './BaseModel';
 
 const SENSOR_NAMES = {
@@ -61,12 +61,10 @@ export const BiometricUnlock = BaseModel.named('BiometricUnlock')
     return {
       afterAttach() {
         // The user can enroll or remove a face or finger in system settings.
-        addDisposer(
+        addReaction(
           self,
-          reaction(
-            () => self.root.app.is_foreground,
-            isForeground => isForeground && self.loadType(),
-          ),
+          () => self.root.app.is_foreground,
+          isForeground => isForeground && self.loadType(),
         );
       },
 

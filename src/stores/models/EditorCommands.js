@@ -25,7 +25,7 @@ export const EditorCommands = BaseModel.named('EditorCommands')
 
     async function pasteClipboard(isPlainText) {
       const {html, text} = await self.services.clipboard.read();
-      // A huge text is refused before it crosses the bridge.
+      // Text over MAX_BODY_BYTES is rejected before it is sent to the page.
       if (isBodyTooLarge(text)) {
         throw new UserError(BODY_TOO_LARGE_MESSAGE);
       }
@@ -61,7 +61,7 @@ export const EditorCommands = BaseModel.named('EditorCommands')
         }
       },
 
-      /** With `replacedId`, the one attachment takes that picture's place. */
+      /** With `replacedId`, the one attachment replaces that picture. */
       addPictures(attachments, replacedId) {
         const pictures = attachments.map(self.page.getPicture);
         self.session.addAttachments(attachments);

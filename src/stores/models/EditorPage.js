@@ -163,7 +163,7 @@ export const EditorPage = BaseModel.named('EditorPage')
         post('runCommand', {name, argument});
       },
 
-      /** Resolves once the page has reported every edit, or has stopped answering. */
+      /** Resolves once the page has reported every edit, or after the timeout. */
       flush() {
         self.is_flushing = self.is_ready && self.session !== null;
         post('flush');

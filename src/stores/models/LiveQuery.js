@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
-import {reaction} from 'mobx';
-import {addDisposer, flow, isAlive} from 'mobx-state-tree';
+import {flow, isAlive} from 'mobx-state-tree';
+import {addReaction} from '../add_reaction';
 import {BaseModel} from './BaseModel';
 
 /**
@@ -28,17 +28,11 @@ export const LiveQuery = BaseModel.named('LiveQuery')
         self.subscriber_count > 0 && library.is_open
           ? [library.revision, self.parameters]
           : null;
-      addDisposer(
-        self,
-        reaction(() => library.lock_revision, self.clearResult),
-      );
-      addDisposer(
-        self,
-        reaction(getReloadKey, reloadKey => reloadKey && self.reload(), {
-          equals: isEqual,
-          fireImmediately: true,
-        }),
-      );
+      addReaction(self, () => library.lock_revision, self.clearResult);
+      addReaction(self, getReloadKey, reloadKey => reloadKey && self.reload(), {
+        equals: isEqual,
+        fireImmediately: true,
+      });
     },
 
     subscribe() {

@@ -10,6 +10,7 @@ import {getNote} from '../../db/note_records';
 import {updateNote} from '../../db/note_updates';
 import {discardNote} from '../../db/trash';
 import {isBlankNote} from '../../rules/blank_notes';
+import {hasCheckedItems} from '../../rules/html/checklist';
 import {createAutosave} from '../../utils/autosave';
 
 const TEXT_FIELDS = ['title', 'bodyHtml'];
@@ -61,7 +62,7 @@ export const NoteSession = types
       return self.text.bodyHtml.includes('<img ');
     },
     get has_checked_items() {
-      return self.text.bodyHtml.includes('<li data-checked="true">');
+      return hasCheckedItems(self.text.bodyHtml);
     },
   }))
   .actions(self => ({

@@ -1,7 +1,7 @@
-import {reaction} from 'mobx';
-import {addDisposer, flow, getParent} from 'mobx-state-tree';
+import {flow, getParent} from 'mobx-state-tree';
 import {createNotes} from '../../db/note_inserts';
 import {splitLines} from '../../rules/html/text_to_html';
+import {addReaction} from '../add_reaction';
 import {CaptureDraft} from './CaptureDraft';
 
 const LIST_MARKER_PATTERN = /^\s*(?:[-*•]\s+)?(?:(?:\[ ?\]|☐)\s*)?/;
@@ -21,14 +21,8 @@ export const TodoEntry = CaptureDraft.named('TodoEntry')
   }))
   .actions(self => ({
     afterAttach() {
-      addDisposer(
-        self,
-        reaction(() => self.root.app.is_foreground, self.submit),
-      );
-      addDisposer(
-        self,
-        reaction(() => self.root.library.id, self.discardDrafts),
-      );
+      addReaction(self, () => self.root.app.is_foreground, self.submit);
+      addReaction(self, () => self.root.library.id, self.discardDrafts);
     },
 
     discardDrafts() {

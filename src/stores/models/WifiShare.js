@@ -1,7 +1,7 @@
 import union from 'lodash/union';
-import {reaction} from 'mobx';
-import {addDisposer, flow} from 'mobx-state-tree';
+import {flow} from 'mobx-state-tree';
 import {loadBackupModule} from '../../backup/load_backup_module';
+import {addReaction} from '../add_reaction';
 import {BaseModel} from './BaseModel';
 
 const WAKE_LOCK_TAG = 'wifi-share';
@@ -13,7 +13,7 @@ export const WifiShare = BaseModel.named('WifiShare')
     server: null,
     archive: null,
     downloaded_names: [],
-    has_too_many_guesses: false,
+    is_attempt_limit_reached: false,
   }))
   .views(self => ({
     get can_serve() {
@@ -22,10 +22,7 @@ export const WifiShare = BaseModel.named('WifiShare')
   }))
   .actions(self => ({
     afterAttach() {
-      addDisposer(
-        self,
-        reaction(() => self.can_serve, self.stop),
-      );
+      addReaction(self, () => self.can_serve, self.stop);
     },
 
     setScreenOpen(isOpen) {
@@ -44,10 +41,10 @@ export const WifiShare = BaseModel.named('WifiShare')
         self.server = yield startShareServer(self.services, {
           parts: archive.parts,
           onDownloaded: part => self.recordDownload(archive, part),
-          onExhausted: self.stopAfterGuesses,
+          onAttemptLimit: self.stopAtAttemptLimit,
         });
         self.downloaded_names = [];
-        self.has_too_many_guesses = false;
+        self.is_attempt_limit_reached = false;
         self.services.wakeLock.acquire(WAKE_LOCK_TAG);
       } finally {
         self.archive = archive;
@@ -65,8 +62,8 @@ export const WifiShare = BaseModel.named('WifiShare')
       }
     },
 
-    stopAfterGuesses() {
-      self.has_too_many_guesses = true;
+    stopAtAttemptLimit() {
+      self.is_attempt_limit_reached = true;
       self.stop();
     },
 

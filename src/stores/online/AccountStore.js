@@ -69,7 +69,7 @@ export const AccountStore = BaseModel.named('AccountStore')
         self.setSession(null);
       },
 
-      /** A late reply to an earlier session must not end the current one. */
+      /** A late response for an earlier session must not end the current one. */
       async handleSessionEnd(session, error) {
         if (session === self.session) {
           await self.clearSession();

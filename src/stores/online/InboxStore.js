@@ -26,7 +26,7 @@ async function unpackPayload({library, services}, payloadJson) {
 }
 
 /**
- * The transfers that wait on the server. It is reloaded on demand and never
+ * The pending transfers on the server. It is reloaded on demand and never
  * subscribed to, because local writes do not change it.
  */
 export const InboxStore = LiveQuery.named('InboxStore')

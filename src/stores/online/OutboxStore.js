@@ -12,7 +12,7 @@ import {LiveQuery} from '../models/LiveQuery';
 
 const NO_ENTRIES = [];
 
-/** Each kind's request is idempotent, so a lost reply is safe to retry. */
+/** Each kind's request is idempotent, so it is safe to retry. */
 const SENDERS = {
   transfer: ({account}, {id, argument, title, payloadJson}) =>
     account.api.sendTransfer({

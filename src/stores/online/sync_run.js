@@ -17,7 +17,7 @@ import {getUserMessage, UserError} from '../../rules/user_error';
 const MAX_BATCH_NOTES = 5;
 const MAX_BATCH_LENGTH = BYTES_PER_MEGABYTE / 2;
 
-// This many failures in a row point to the account, not to single notes.
+// This many consecutive failures indicate an account error.
 const MAX_CONSECUTIVE_FAILURES = 15;
 
 /** One run of Cloud Sync. It reads notes and never writes one. */
@@ -150,7 +150,7 @@ export class SyncRun {
     }
   }
 
-  /** Rejects if the run was cut short. A note that fails alone stays due. */
+  /** Rejects if the run aborts. A note with its own error stays due. */
   async execute() {
     const {db, scope} = this.#options;
     await linkNewNotes(db, scope);
@@ -158,7 +158,7 @@ export class SyncRun {
     let isComplete = false;
     try {
       await this.#assertSameAccount();
-      // Changed notes are worth sending even if the listing fails.
+      // Changed notes are sent even if the listing fails.
       const listingError = await this.#findMissingDocuments().catch(
         error => error,
       );

@@ -2,7 +2,7 @@ import net from 'node:net';
 import {text} from 'node:stream/consumers';
 import {
   createShareResponder,
-  MAX_WRONG_GUESSES,
+  MAX_INVALID_TOKENS,
 } from '../../../src/backup/share_responder';
 import {startShareServer} from '../../../src/backup/share_server';
 import {addPhotoNote, startStoreWithPhoto} from '../../support/backup';
@@ -78,18 +78,18 @@ test('a malformed request is refused, and sharing continues', async () => {
 test('sharing stops after too many wrong addresses', async () => {
   const {share, url} = await startSharing();
 
-  for (let index = 0; index < MAX_WRONG_GUESSES; index++) {
+  for (let index = 0; index < MAX_INVALID_TOKENS; index++) {
     await Promise.allSettled([fetchStatus(`/wrong${index}`, url)]);
   }
 
-  expect(share.has_too_many_guesses).toBe(true);
+  expect(share.is_attempt_limit_reached).toBe(true);
   await expect(fetch(url)).rejects.toThrow('fetch failed');
 });
 
 test('a browser’s own requests are not guesses', async () => {
   const {url} = await startSharing();
 
-  for (let index = 0; index < MAX_WRONG_GUESSES; index++) {
+  for (let index = 0; index < MAX_INVALID_TOKENS; index++) {
     await fetchStatus(`/apple-touch-icon-${index}.png`, url);
   }
 

@@ -5,7 +5,7 @@ import {
   APP_SCOPE,
   setUnlockedScopes,
 } from '../../../src/db/gate';
-import {setMetadata} from '../../../src/db/metadata';
+import {buildMetadataWrite} from '../../../src/db/metadata';
 import {createNote} from '../../../src/db/note_inserts';
 import {findUngatedReads} from '../../support/gate_audit';
 import {createTestFolder, openTestDatabase} from '../../support/test_database';
@@ -58,7 +58,7 @@ describe.each(['visible_notes', 'unlocked_notes', 'visible_tags'])(
 
     test('hides every folder until the app scope is unlocked', async () => {
       const {db, folderId, countRows} = await openDatabaseWithNote();
-      await setMetadata(db, APP_PASSCODE_KEY, 'hash');
+      await db.batch([buildMetadataWrite(APP_PASSCODE_KEY, 'hash')]);
       await setUnlockedScopes(db, [folderId]);
       expect(await countRows()).toBe(0);
       await setUnlockedScopes(db, [APP_SCOPE]);

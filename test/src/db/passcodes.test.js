@@ -53,7 +53,7 @@ describe('the keychain', () => {
     expect(store.services.keychain.secrets.size).toBe(0);
   });
 
-  test('is refilled from the spare salt if it comes up empty', async () => {
+  test('is restored from the fallback salt if it is empty', async () => {
     const {store, folderId} = await startLockedStore();
     const {secrets} = store.services.keychain;
     const expectedSecrets = new Map(secrets);

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import {when} from 'mobx';
 import {updateFolder} from '../../../src/db/folders';
 import {APP_PASSCODE_KEY} from '../../../src/db/gate';
-import {setMetadata} from '../../../src/db/metadata';
+import {buildMetadataWrite} from '../../../src/db/metadata';
 import {createNotes} from '../../../src/db/note_inserts';
 import {addWallDays} from '../../../src/rules/wall_clock';
 import {
@@ -114,7 +114,10 @@ test('a failure to schedule is reported and retried', async () => {
 
 test.each([
   ['a folder', setFolderPasscode],
-  ['the app', ({store}) => setMetadata(store.db, APP_PASSCODE_KEY, 'hash')],
+  [
+    'the app',
+    ({store}) => store.db.batch([buildMetadataWrite(APP_PASSCODE_KEY, 'hash')]),
+  ],
 ])(
   'a passcode on %s makes existing reminders neutral, even while unlocked',
   async (title, setPasscode) => {

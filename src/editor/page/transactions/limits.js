@@ -1,7 +1,7 @@
 import {BODY_TOO_LARGE_MESSAGE, isBodyTooLarge} from '../../../rules/body_size';
-import {splitLongTitle} from '../../../rules/capture';
 import {BODY_TOO_DEEP_MESSAGE} from '../../../rules/html/note_grammar';
 import {MAX_BODY_DEPTH, MAX_TITLE_LENGTH} from '../../../rules/limits';
+import {splitLongTitle} from '../../../rules/note_titles';
 import {splitTitle} from '../schema/title';
 import {serializeBody} from '../serialization';
 

@@ -2,13 +2,14 @@
 import {buildPhotoThemeId, getPhotoFileUri} from '../theme/backgrounds/photo';
 
 export function listFileUris({themeId, attachments = []}) {
-  return [
+  const fileUris = [
     getPhotoFileUri(themeId),
     ...attachments.flatMap(({fileUri, thumbnailUri}) => [
       fileUri,
       thumbnailUri,
     ]),
-  ].filter(Boolean);
+  ];
+  return [...new Set(fileUris.filter(Boolean))];
 }
 
 /** Returns `record` with each file URI replaced by `mapUri(fileUri)`. */

@@ -1,0 +1,5 @@
+import {Buffer} from 'buffer';
+
+export function encodeHex(bytes) {
+  return Buffer.from(bytes).toString('hex');
+}
