@@ -22,11 +22,14 @@ export async function runBulkLoad(db, task) {
     "SELECT name, sql FROM sqlite_schema WHERE sql GLOB 'CREATE INDEX *'",
   );
   await db.query('PRAGMA journal_mode = MEMORY');
+  await db.query('PRAGMA synchronous = OFF');
   await db.batch([
     ...indexes.map(({name}) => [`DROP INDEX ${name}`]),
     ...buildFtsCommands(BULK_FTS_OPTIONS),
   ]);
   const result = await task();
+  // The last commit flushes the whole file to storage.
+  await db.query('PRAGMA synchronous = FULL');
   await db.batch([
     ...indexes.map(({sql}) => [sql]),
     ...buildFtsCommands({optimize: null, ...DEFAULT_FTS_OPTIONS}),
