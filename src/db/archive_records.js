@@ -1,4 +1,5 @@
 // Reads and writes a library as the plain records that an archive holds.
+import {parseFolderRow} from './folders';
 import {VERSION_COLUMNS} from './note_children';
 import {parseRecordRow, RECORD_COLUMNS} from './note_records';
 import {NOTE_COLUMNS} from './note_rows';
@@ -12,17 +13,11 @@ const RECORD_FIELDS = [
   'attachments',
 ];
 
-/** Lists every folder, with `hasPasscode` in place of its passcode hash. */
 export async function listFolderRecords(db) {
   const rows = await db.query(
     'SELECT * FROM folders ORDER BY position, createdAt',
   );
-  return rows.map(({passcodeHash, noteCount, ...row}) => ({
-    ...row,
-    sortReversed: Boolean(row.sortReversed),
-    neverExpires: Boolean(row.neverExpires),
-    hasPasscode: passcodeHash !== null,
-  }));
+  return rows.map(({noteCount, ...row}) => parseFolderRow(row));
 }
 
 export async function getLockedFolderIds(db) {

@@ -22,6 +22,16 @@ const COUNT_OPEN_TODOS_DUE_BY = `
   WHERE folderId = folders.id AND deleted = 0 AND done = 0
     AND coalesce(deadline, '~') <= ?`;
 
+/** Replaces the passcode hash with `hasPasscode`. */
+export function parseFolderRow({passcodeHash, ...row}) {
+  return {
+    ...row,
+    sortReversed: Boolean(row.sortReversed),
+    neverExpires: Boolean(row.neverExpires),
+    hasPasscode: passcodeHash !== null,
+  };
+}
+
 /** Lists all folders, trashed ones too, with their to-do counts as of `now`. */
 export async function listFolders(db, now) {
   const rows = await db.query(
@@ -32,12 +42,9 @@ export async function listFolders(db, now) {
      FROM folders ORDER BY position, createdAt`,
     [getEndOfDay(now), getEndOfDay(now), now],
   );
-  return rows.map(({passcodeHash, upcomingCount, ...row}) => ({
-    ...row,
+  return rows.map(({upcomingCount, ...row}) => ({
+    ...parseFolderRow(row),
     overdueCount: row.dueCount - upcomingCount,
-    sortReversed: Boolean(row.sortReversed),
-    neverExpires: Boolean(row.neverExpires),
-    hasPasscode: passcodeHash !== null,
   }));
 }
 
