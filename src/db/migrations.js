@@ -8,7 +8,7 @@ import {SEARCH_SCHEMA} from './schema/search';
 import {SYNC_SCHEMA} from './schema/sync';
 
 // Entry N upgrades user_version N to N + 1. A released entry is immutable.
-const MIGRATIONS = [
+export const MIGRATIONS = [
   [
     ...FOLDER_SCHEMA,
     ...NOTE_SCHEMA,
