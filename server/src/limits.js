@@ -1,5 +1,8 @@
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
+export const MAX_SMALL_REQUEST_BYTES = 16 * 1024;
+export const MAX_JSON_SYNTAX_BYTES = 32 * 1024;
+
 export const MAX_TITLE_LENGTH = 240;
 export const MAX_TRANSFER_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const INBOX_PAGE_SIZE = 50;

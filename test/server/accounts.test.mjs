@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import {after, describe, test} from 'node:test';
+import pRetry from 'p-retry';
 import {deleteExpiredRows} from '../../server/src/db/expired_rows.js';
+import {runTransaction} from '../../server/src/db/pool.js';
 import {
   buildTransfer,
   createClient,
-  createHandle,
   createUser,
 } from './support/api_client.mjs';
+import {createHandle} from './support/credentials.mjs';
 import {startTestServer} from './support/test_server.mjs';
 
 const PASSWORD = 'café au lait';
@@ -37,6 +39,28 @@ function expireSessions(user) {
     'UPDATE sessions SET expires_at = now() WHERE user_id = $1',
     [user.id],
   );
+}
+
+async function assertQueryIsBlocked() {
+  const {rowCount} = await server.pool.query(
+    `SELECT FROM pg_stat_activity
+     WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  assert.ok(rowCount > 0);
+}
+
+/** Commits the deletion of `user` while the request waits for its row locks. */
+async function sendDuringDeletion(user, sendRequest) {
+  let response;
+  await runTransaction(server.pool, async db => {
+    await db.query('DELETE FROM users WHERE id = $1', [user.id]);
+    await db.query('INSERT INTO rate_limits VALUES ($1, 0, now())', [
+      `user:${user.id}`,
+    ]);
+    response = sendRequest();
+    await pRetry(assertQueryIsBlocked, {minTimeout: 20});
+  });
+  return response;
 }
 
 describe('accounts', () => {
@@ -180,6 +204,21 @@ describe('accounts', () => {
     await user.post('/users/me/delete', {password: PASSWORD});
     assert.equal((await user.get('/transfers/inbox')).status, 401);
     assert.equal((await recipient.get('/transfers/inbox')).body.totalCount, 0);
+  });
+
+  test('signing in to an account that is being deleted is refused', async () => {
+    const user = await signUp();
+    const {body} = await sendDuringDeletion(user, () => signIn(user.handle));
+    assert.equal(body.error.code, 'account_deleted');
+  });
+
+  test('sending to an account that is being deleted is refused', async () => {
+    const sender = await createUser(server);
+    const recipient = await createUser(server);
+    const {body} = await sendDuringDeletion(recipient, () =>
+      sender.post('/transfers', buildTransfer(recipient)),
+    );
+    assert.equal(body.error.code, 'account_deleted');
   });
 
   test('malformed JSON is refused without being logged', async () => {

@@ -60,6 +60,15 @@ describe('ENML', () => {
     assert.throws(() => convertToEnml('<b>'.repeat(1e6)), {code: 'rejected'});
   });
 
+  test('more than 5 MB of markup is refused', () => {
+    assert.throws(() => convertToEnml('a'.repeat(6e6)), {code: 'too_large'});
+  });
+
+  test('pictures do not count towards the 5 MB', () => {
+    const html = `<img src="data:image/png;base64,${'A'.repeat(24e6)}">牛`;
+    assert.equal(convertToEnml(html).resources.length, 1);
+  });
+
   test('any HTML converts to valid ENML', () => {
     const fragment = fc.oneof(
       fc.constantFrom(

@@ -3,11 +3,8 @@ import {once} from 'node:events';
 import http from 'node:http';
 import {after, describe, test} from 'node:test';
 import {dropDatabase} from '../../dev/server/databases.mjs';
-import {
-  buildTransfer,
-  createClient,
-  createHandle,
-} from './support/api_client.mjs';
+import {buildTransfer, createClient} from './support/api_client.mjs';
+import {createCredentials} from './support/credentials.mjs';
 import {spawnServer} from './support/server_process.mjs';
 import {createTestDatabase} from './support/test_server.mjs';
 
@@ -18,16 +15,11 @@ const servers = await Promise.all([
   spawnServer(databaseUrl),
 ]);
 
-const buildCredentials = () => ({
-  handle: createHandle(),
-  password: 'long enough',
-});
-
 /** Returns a new user with one client for each instance. */
 async function signUp() {
   const {body} = await createClient(servers[0]).post(
     '/users',
-    buildCredentials(),
+    createCredentials(),
   );
   return {
     ...body.user,
@@ -78,7 +70,7 @@ describe('the production entry point', () => {
     await once(request, 'continue');
     const exitCode = server.stop();
     const [response] = await once(
-      request.end(JSON.stringify(buildCredentials())),
+      request.end(JSON.stringify(createCredentials())),
       'response',
     );
     assert.deepEqual([response.resume().statusCode, await exitCode], [201, 0]);

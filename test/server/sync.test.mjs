@@ -149,11 +149,16 @@ function defineTests(target) {
   });
 
   test('any title is accepted', async () => {
-    for (const title of ['', ' Tom\'s\n"<b>" \\ & 🥛\0 ']) {
+    for (const title of ['', ' Tom\'s\n"<b>" \\ & 🥛\0 ', '\ud800']) {
       await user.syncNote(buildNote({title}));
     }
     const titles = (await user.listRemoteTexts()).map(([title]) => title);
-    assert.deepEqual(titles, ['Trip', 'Untitled', 'Tom\'s "<b>" \\ & 🥛']);
+    assert.deepEqual(titles, [
+      'Trip',
+      'Untitled',
+      'Tom\'s "<b>" \\ & 🥛',
+      '\ufffd',
+    ]);
   });
 
   test('the document list is paged and omits the trash', async () => {

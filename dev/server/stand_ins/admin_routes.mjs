@@ -1,4 +1,4 @@
-// Where people and tests read and edit a stand-in's documents and set faults.
+// Routes that read and edit a stand-in's documents and set its faults.
 import express from 'express';
 import {renderAccountPage, renderIndexPage} from './pages.mjs';
 
@@ -46,7 +46,7 @@ export function createAdminRouter(serviceName, accounts) {
     Object.assign(account, {fault: body}),
   );
   addAction('/revoke', ({account}) => account.revokeTokens());
-  // Drive's modifiedTime can lag by minutes, so an edit here leaves it alone.
+  // Drive's modifiedTime can lag by minutes, so an edit here does not set it.
   addAction('/documents/:id', ({account, document, body}) =>
     account.updateDocument(document, {...body, updatedAt: document.updatedAt}),
   );

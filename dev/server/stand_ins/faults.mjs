@@ -5,7 +5,7 @@ export const FAULT_LABELS = {
   rate_limit: 'Rate limit',
   storage_full: 'Storage full',
   unavailable: '503 page',
-  silent: 'No reply',
+  no_reply: 'No reply',
   slow_write: 'Writes are slow',
   lost_reply: 'Writes apply, but their reply is lost',
   concurrent_edit: 'A document is edited just after it is read',
@@ -18,7 +18,7 @@ const DEFAULT_DELAY_MS = 12000;
  * Returns the kind of fault that applies to a request. `account.fault` is
  * `{kind}`, and can be limited to one `title` and to `requestCount` requests.
  */
-function takeFault({fault}, {title, isWrite}) {
+function consumeFault({fault}, {title, isWrite}) {
   const isMatch =
     (isWrite || !WRITE_FAULTS.includes(fault.kind)) &&
     (!fault.title || fault.title === title) &&
@@ -35,8 +35,8 @@ function takeFault({fault}, {title, isWrite}) {
  */
 export async function serveCall(response, account, call, execute) {
   const {document, isWrite, title = document?.title} = call;
-  const faultKind = takeFault(account, {title, isWrite});
-  if (faultKind === 'silent') {
+  const faultKind = consumeFault(account, {title, isWrite});
+  if (faultKind === 'no_reply') {
     return;
   }
   if (faultKind === 'unavailable') {

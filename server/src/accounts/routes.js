@@ -1,5 +1,6 @@
 import express from 'express';
 import {HttpError} from '../http/errors.js';
+import {parseJsonBody} from '../http/json_body.js';
 import {parseInput} from '../http/validation.js';
 import {hashPassword, verifyPassword} from '../security/passwords.js';
 import {recordAttempt, resetAttempts} from './rate_limits.js';
@@ -38,14 +39,13 @@ async function assertPassword(db, user, password) {
 
 export function createAccountRouter(pool) {
   const router = express.Router();
-  const parseJson = express.json({limit: '16kb'});
-  const authenticated = [requireSession(pool), parseJson];
+  const authenticated = [requireSession(pool), parseJsonBody()];
   const throttled = [
     async (request, response, next) => {
       await recordAttempt(pool, `ip:${request.ip}`, MAX_ATTEMPTS_PER_ADDRESS);
       next();
     },
-    parseJson,
+    parseJsonBody(),
   ];
 
   router.post('/users', throttled, async (request, response) => {

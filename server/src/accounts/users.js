@@ -1,5 +1,5 @@
 import {queryFirst} from '../db/pool.js';
-import {HttpError} from '../http/errors.js';
+import {createAccountDeletedError, HttpError} from '../http/errors.js';
 
 /** Returns `{id, handle}`, or null if `handle` is taken. */
 export function insertUser(db, handle, passwordHash) {
@@ -31,6 +31,9 @@ export async function getPasswordHash(db, userId) {
     'SELECT password_hash FROM users WHERE id = $1',
     [userId],
   );
+  if (!row) {
+    throw createAccountDeletedError();
+  }
   return row.password_hash;
 }
 

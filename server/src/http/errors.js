@@ -1,6 +1,8 @@
+const FOREIGN_KEY_VIOLATION = '23503';
+
 /**
- * A refusal. The app shows `message` to its user, beside the form field that
- * `field` names if there is one.
+ * An error response. The app shows `message` to its user, beside the form field
+ * that `field` names if there is one.
  */
 export class HttpError extends Error {
   name = 'HttpError';
@@ -9,6 +11,18 @@ export class HttpError extends Error {
     super(message);
     Object.assign(this, {status, code, field, retryAfterSeconds});
   }
+}
+
+export function createTooLargeError() {
+  return new HttpError(413, 'too_large', 'That is too large to send.');
+}
+
+export function createAccountDeletedError() {
+  return new HttpError(
+    409,
+    'account_deleted',
+    'That account has just been deleted.',
+  );
 }
 
 export function formatRetryAdvice(seconds) {
@@ -20,9 +34,13 @@ function toHttpError(error) {
   if (error instanceof HttpError) {
     return error;
   }
+  // Every foreign key references users.
+  if (error.code === FOREIGN_KEY_VIOLATION) {
+    return createAccountDeletedError();
+  }
   // Express and its body parser set `status`. Their messages quote the input.
   if (error.status === 413) {
-    return new HttpError(413, 'too_large', 'That is too large to send.');
+    return createTooLargeError();
   }
   if (error.status >= 400 && error.status < 500) {
     const message = 'The server could not read the request.';

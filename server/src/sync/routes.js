@@ -1,6 +1,7 @@
 import express from 'express';
 import * as v from 'valibot';
 import {requireSession} from '../accounts/sessions.js';
+import {parseJsonBody} from '../http/json_body.js';
 import {parseInput} from '../http/validation.js';
 import {
   MAX_SYNC_BATCH_NOTES,
@@ -29,13 +30,24 @@ const runSchema = v.object({
   notes: v.pipe(v.array(noteSchema), v.maxLength(MAX_SYNC_BATCH_NOTES)),
 });
 
-const grantSchema = v.object({state: v.string(), code: v.string()});
-const pageQuerySchema = v.object({cursor: v.optional(v.string())});
+const printableAsciiSchema = v.pipe(v.string(), v.regex(/^[ -~]+$/));
+
+const grantSchema = v.object({state: v.string(), code: printableAsciiSchema});
+
+// Drive pages by an opaque token, and Evernote by a 32-bit offset.
+const CURSOR_SCHEMAS = {
+  google: printableAsciiSchema,
+  evernote: v.pipe(v.string(), v.digits(), v.maxLength(9)),
+};
 
 function createTargetRouter(options) {
   const {pool, providers, target, appRedirectUrl} = options;
   const router = express.Router();
-  const openSync = request =>
+  const parseRunBody = parseJsonBody(MAX_SYNC_REQUEST_BYTES);
+  const pageQuerySchema = v.object({
+    cursor: v.optional(CURSOR_SCHEMAS[target]),
+  });
+  const createSync = request =>
     new CloudSync({...options, userId: request.user.id});
 
   // The browser has no session, so it only hands the grant to the app, which
@@ -48,37 +60,34 @@ function createTargetRouter(options) {
     response.redirect(`${appRedirectUrl}?${query}`);
   });
 
-  router.use(
-    requireSession(pool),
-    express.json({limit: MAX_SYNC_REQUEST_BYTES}),
-  );
+  router.use(requireSession(pool));
 
   router.get('/status', async (request, response) => {
-    response.json(await openSync(request).getStatus());
+    response.json(await createSync(request).getStatus());
   });
 
   router.post('/connect', async (request, response) => {
-    response.json(await openSync(request).startAuthorization());
+    response.json(await createSync(request).startAuthorization());
   });
 
-  router.post('/callback', async (request, response) => {
+  router.post('/callback', parseJsonBody(), async (request, response) => {
     const grant = parseInput(grantSchema, request.body);
-    response.json(await openSync(request).finishAuthorization(grant));
+    response.json(await createSync(request).finishAuthorization(grant));
   });
 
   router.post('/disconnect', async (request, response) => {
-    await openSync(request).disconnect();
+    await createSync(request).disconnect();
     response.sendStatus(204);
   });
 
   router.get('/documents', async (request, response) => {
     const {cursor} = parseInput(pageQuerySchema, request.query);
-    response.json(await openSync(request).listDocumentIds(cursor));
+    response.json(await createSync(request).listDocumentIds(cursor));
   });
 
-  router.post('/run', async (request, response) => {
+  router.post('/run', parseRunBody, async (request, response) => {
     const batch = parseInput(runSchema, request.body);
-    response.json({results: await openSync(request).syncNotes(batch)});
+    response.json({results: await createSync(request).syncNotes(batch)});
   });
 
   return router;

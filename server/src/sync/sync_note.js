@@ -34,6 +34,7 @@ async function overwriteDocument(context, document) {
   const {remote, link, note, replicaId, saveLink} = context;
   const wasUnconfirmed =
     link.sourceHash === null || link.remoteId !== document.id;
+  const hasUnreportedConflict = link.hasConflict && wasUnconfirmed;
   const previousHash = await remote.hashDocument(document);
   // Text from another replica, such as a lost phone, may exist nowhere else.
   const isEdited =
@@ -44,7 +45,7 @@ async function overwriteDocument(context, document) {
     remoteId: document.id,
     remoteHash: previousHash,
     sourceHash: null,
-    hasConflict: isEdited || (link.hasConflict && wasUnconfirmed),
+    hasConflict: hasUnreportedConflict || isEdited,
   });
 
   const updatedDocument = await remote.updateDocument(document, note);
@@ -58,7 +59,7 @@ async function overwriteDocument(context, document) {
   await saveLink({
     remoteHash,
     sourceHash: hashNote(note),
-    hasConflict: link.hasConflict && !isCopyRedundant,
+    hasConflict: hasUnreportedConflict || (isEdited && !isCopyRedundant),
   });
   if (isCopyRedundant) {
     await remote.trashDocument(copyId);

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {handleSchema} from '../accounts/schemas.js';
 import {requireSession} from '../accounts/sessions.js';
 import {HttpError} from '../http/errors.js';
+import {parseJsonBody} from '../http/json_body.js';
 import {parseInput} from '../http/validation.js';
 import {MAX_TITLE_LENGTH, MAX_TRANSFER_BYTES} from '../limits.js';
 import {toSingleLine} from '../text.js';
@@ -21,8 +22,14 @@ const transferSchema = v.object({
     v.string(),
     v.transform(title => toSingleLine(title, MAX_TITLE_LENGTH)),
   ),
-  // Opaque here; the recipient's app validates it. PostgreSQL cannot store NUL.
-  payloadJson: v.pipe(v.string(), v.nonEmpty(), v.excludes('\0')),
+  // Opaque here; the recipient's app validates it. PostgreSQL can store neither
+  // NUL nor a lone surrogate, both of which JSON.stringify escapes.
+  payloadJson: v.pipe(
+    v.string(),
+    v.nonEmpty(),
+    v.excludes('\0'),
+    v.check(text => text.isWellFormed()),
+  ),
 });
 
 const inboxQuerySchema = v.object({
@@ -40,17 +47,21 @@ function assertFound(transfer) {
 
 export function createTransferRouter(pool) {
   const router = express.Router();
-  router.use(requireSession(pool), express.json({limit: MAX_REQUEST_BYTES}));
+  router.use(requireSession(pool));
 
-  router.post('/', async (request, response) => {
-    const input = parseInput(transferSchema, request.body);
-    const {isNew, ...transfer} = await sendTransfer(
-      pool,
-      request.user.id,
-      input,
-    );
-    response.status(isNew ? 201 : 200).json(transfer);
-  });
+  router.post(
+    '/',
+    parseJsonBody(MAX_REQUEST_BYTES),
+    async (request, response) => {
+      const input = parseInput(transferSchema, request.body);
+      const {isNew, ...transfer} = await sendTransfer(
+        pool,
+        request.user.id,
+        input,
+      );
+      response.status(isNew ? 201 : 200).json(transfer);
+    },
+  );
 
   router.get('/inbox', async (request, response) => {
     const {cursor} = parseInput(inboxQuerySchema, request.query);
@@ -64,7 +75,7 @@ export function createTransferRouter(pool) {
     response.json({...transfer, toUser: request.user.handle});
   });
 
-  router.post('/:id/status', async (request, response) => {
+  router.post('/:id/status', parseJsonBody(), async (request, response) => {
     const id = parseInput(uuidSchema, request.params.id);
     const {status} = parseInput(statusSchema, request.body);
     const transfer = await resolveTransfer(pool, request.user.id, id, status);

@@ -1,10 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createSession} from '../../../server/src/accounts/sessions.js';
 import {insertUser} from '../../../server/src/accounts/users.js';
-
-export function createHandle() {
-  return `user-${randomUUID().slice(0, 13)}`;
-}
+import {createHandle} from './credentials.mjs';
 
 /** Each method resolves to `{status, headers, body}`. */
 export function createClient({apiUrl}, token) {

@@ -14,6 +14,11 @@ export function buildNote(fields) {
   };
 }
 
+/** Returns the error code of a sync result, or else its state. */
+export function getOutcome({state, error}) {
+  return error?.code ?? state;
+}
+
 /** Returns a new user with an account at `target` that is not yet connected. */
 export async function createCloudUser(server, target) {
   const user = await createUser(server);

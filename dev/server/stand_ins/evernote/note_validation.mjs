@@ -48,22 +48,22 @@ export function isValidEnml(content, resources) {
 
 /** Throws the exception with which Evernote refuses `note`, if any. */
 export function assertValidNote({title, content, resources, tagNames}) {
-  function check(isValid, errorCode, parameter) {
+  function assertField(isValid, errorCode, parameter) {
     if (!isValid) {
       throw new EDAMUserException({errorCode, parameter});
     }
   }
   const {BAD_DATA_FORMAT, ENML_VALIDATION, LEN_TOO_LONG} = EDAMErrorCode;
-  check(TITLE_PATTERN.test(title), BAD_DATA_FORMAT, 'Note.title');
-  check(
+  assertField(TITLE_PATTERN.test(title), BAD_DATA_FORMAT, 'Note.title');
+  assertField(
     tagNames.every(name => TAG_PATTERN.test(name)),
     BAD_DATA_FORMAT,
     'Tag.name',
   );
-  check(
+  assertField(
     Buffer.byteLength(content) <= Limits.EDAM_NOTE_CONTENT_LEN_MAX,
     LEN_TOO_LONG,
     'Note.content',
   );
-  check(isValidEnml(content, resources), ENML_VALIDATION, 'Note.content');
+  assertField(isValidEnml(content, resources), ENML_VALIDATION, 'Note.content');
 }

@@ -36,7 +36,7 @@ function getAbout({account}) {
 }
 
 export function createDriveRouter(accounts) {
-  const serve = handler => async (request, response) => {
+  const createRoute = handler => async (request, response) => {
     const token = request.get('Authorization')?.replace('Bearer ', '');
     const account = accounts.getByToken('access', token);
     if (!account) {
@@ -64,12 +64,12 @@ export function createDriveRouter(accounts) {
       express.json(),
       express.text({type: 'multipart/related', limit: '50mb'}),
     )
-    .get('/drive/v3/about', serve(getAbout))
-    .get('/drive/v3/files', serve(listFiles))
-    .post('{/upload}/drive/v3/files', serve(createFile))
-    .get('/drive/v3/files/:id', serve(getFile))
-    .patch('/upload/drive/v3/files/:id', serve(updateFile))
-    .patch('/drive/v3/files/:id', serve(updateMetadata))
-    .get('/drive/v3/files/:id/export', serve(exportFile))
-    .post('/drive/v3/files/:id/copy', serve(copyFile));
+    .get('/drive/v3/about', createRoute(getAbout))
+    .get('/drive/v3/files', createRoute(listFiles))
+    .post('{/upload}/drive/v3/files', createRoute(createFile))
+    .get('/drive/v3/files/:id', createRoute(getFile))
+    .patch('/upload/drive/v3/files/:id', createRoute(updateFile))
+    .patch('/drive/v3/files/:id', createRoute(updateMetadata))
+    .get('/drive/v3/files/:id/export', createRoute(exportFile))
+    .post('/drive/v3/files/:id/copy', createRoute(copyFile));
 }

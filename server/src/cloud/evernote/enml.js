@@ -1,9 +1,11 @@
 import {createHash} from 'node:crypto';
 import {escapeUTF8} from 'entities';
+import Evernote from 'evernote';
 import {ElementType, parseDocument, Parser} from 'htmlparser2';
 import {CloudError} from '../cloud_error.js';
 
 const MAX_DEPTH = 200;
+const MAX_MARKUP_LENGTH = Evernote.Limits.EDAM_NOTE_CONTENT_LEN_MAX;
 
 const PROLOGUE =
   '<?xml version="1.0" encoding="UTF-8"?>' +
@@ -95,6 +97,16 @@ function renderNode(node, resourcesByHash) {
   return content ? `<${startTag}>${content}</${name}>` : `<${startTag}/>`;
 }
 
+/** Rejects, without parsing it, markup that Evernote would reject. */
+function assertMarkupLength(html) {
+  if (html.replace(/<img [^<>]*>/g, '').length > MAX_MARKUP_LENGTH) {
+    throw new CloudError(
+      'too_large',
+      `html exceeds ${MAX_MARKUP_LENGTH} characters without its images`,
+    );
+  }
+}
+
 /** Stops early, because parsing time is quadratic in the nesting depth. */
 function assertDepth(html) {
   let depth = 0;
@@ -113,6 +125,7 @@ function assertDepth(html) {
 
 /** Converts HTML with data: images to a note's `{content, resources}`. */
 export function convertToEnml(html) {
+  assertMarkupLength(html);
   assertDepth(html);
   const resourcesByHash = new Map();
   const body = renderChildren(parseDocument(html), resourcesByHash);

@@ -101,7 +101,7 @@ export class EvernoteClient {
     };
   }
 
-  /** updateSequenceNum also rises for a move or a reminder, so it does not serve. */
+  /** Omits updateSequenceNum, which a move or a reminder also increments. */
   async hashDocument({title, contentHash}) {
     return computeSha256(`${title}\n${contentHash.toString('hex')}`);
   }

@@ -117,7 +117,7 @@ export class DriveClient {
     return {remoteIds: files.map(file => file.id), nextCursor: nextPageToken};
   }
 
-  /** `version` rises without an edit and `modifiedTime` lags, so neither serves. */
+  /** Omits `version`, which increases without an edit, and `modifiedTime`, which lags. */
   async hashDocument({id, title}) {
     return computeSha256(`${title}\n${await this.#exportContent(id)}`);
   }
