@@ -9,6 +9,8 @@ const PAGE_PATH = 'editor.html';
 
 // The WebView hands a URL outside this list to the system, instead of asking.
 const ALL_ORIGINS = ['*'];
+// The WebView warns if it receives another array after its first render.
+const NO_DATA_DETECTORS = ['none'];
 
 const isPageRequest = ({url}) =>
   url.startsWith('file:') && url.endsWith(`/${PAGE_PATH}`);
@@ -65,7 +67,7 @@ export function EditorHost({
         allowingReadAccessToURL={files.getUrl('')}
         allowsLinkPreview={false}
         automaticallyAdjustContentInsets={false}
-        dataDetectorTypes={['none']}
+        dataDetectorTypes={NO_DATA_DETECTORS}
         decelerationRate={0.998}
         hideKeyboardAccessoryView
         keyboardDisplayRequiresUserAction={false}

@@ -44,6 +44,8 @@ export const GAP = 12;
 export const RADIUS = {control: 12, card: 16, sheet: 24};
 export const TOUCH_TARGET = 44;
 export const MAX_COLUMN_WIDTH = 720;
+// The limit of the system text size for text in a box that cannot grow.
+export const MAX_FIXED_BOX_FONT_SCALE = 1.4;
 export const RAISED_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.2)';
 
 /** Keeps text and forms in a centred column on wide windows. */

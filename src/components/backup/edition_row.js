@@ -1,19 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import Leaf from 'lucide-react-native/icons/leaf';
 import {observer} from 'mobx-react';
-import {ListRow} from '../cells/list_row';
+import {NavigationRow} from '../cells/navigation_row';
 import {useStores} from '../hooks/use_stores';
 
 export const EditionRow = observer(function EditionRow() {
   const {edition} = useStores();
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <NavigationRow
       label="Edition"
       icon={Leaf}
       value={edition.label}
-      hasChevron
-      onPress={() => navigation.navigate('Edition')}
+      routeName="Edition"
     />
   );
 });

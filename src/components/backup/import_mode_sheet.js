@@ -5,8 +5,8 @@ import {formatDateTime, formatLibrarySummary} from '../../rules/backup_labels';
 import {ListRow} from '../cells/list_row';
 import {Button} from '../controls/button';
 import {Section} from '../layout/section';
+import {FormSheet} from '../sheets/form_sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
-import {MessageSheet} from './message_sheet';
 
 const MODE_ROWS = {
   merge: {
@@ -33,7 +33,7 @@ const MODE_ROWS = {
 export function ImportModeSheet({createdAt, summary, modes}) {
   const closeSheet = useCloseSheet();
   return (
-    <MessageSheet
+    <FormSheet
       title={`Backup of ${formatDateTime(createdAt)}`}
       message={formatLibrarySummary(summary)}>
       <Section>
@@ -47,6 +47,6 @@ export function ImportModeSheet({createdAt, summary, modes}) {
         ))}
       </Section>
       <Button label="Cancel" variant="secondary" onPress={() => closeSheet()} />
-    </MessageSheet>
+    </FormSheet>
   );
 }

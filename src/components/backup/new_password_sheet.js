@@ -1,10 +1,10 @@
 import {useRef} from 'react';
 import {NEW_PASSWORD_FORM_SCHEMA} from '../../rules/backup_password';
 import {Button} from '../controls/button';
+import {PasswordField} from '../controls/password_field';
 import {useForm} from '../hooks/use_form';
+import {FormSheet} from '../sheets/form_sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
-import {MessageSheet} from './message_sheet';
-import {PasswordField} from './password_field';
 
 /** Resolves to the password of a new backup. */
 export function NewPasswordSheet() {
@@ -16,12 +16,11 @@ export function NewPasswordSheet() {
     onSubmit: ({password}) => closeSheet(password),
   });
   return (
-    <MessageSheet
+    <FormSheet
       title="Protect this backup"
       message="It holds notes that are behind a passcode. Keep its password somewhere safe: without it, nobody can open the backup.">
       <PasswordField
         form={form}
-        name="password"
         label="Backup password"
         autoComplete="new-password"
         enterKeyHint="next"
@@ -36,6 +35,6 @@ export function NewPasswordSheet() {
         onSubmitEditing={form.submitForm}
       />
       <Button label="Continue" onPress={form.submitForm} />
-    </MessageSheet>
+    </FormSheet>
   );
 }

@@ -3,8 +3,8 @@ import {formatCount} from '../../utils/format_count';
 import {Button} from '../controls/button';
 import {Text} from '../controls/text';
 import {useStores} from '../hooks/use_stores';
+import {FormSheet} from '../sheets/form_sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
-import {MessageSheet} from './message_sheet';
 
 /** Resolves to true for a backup. The props are from findUnencryptedZips. */
 export function PasscodeAdviceSheet({names, deletableNames}) {
@@ -19,7 +19,7 @@ export function PasscodeAdviceSheet({names, deletableNames}) {
   }
 
   return (
-    <MessageSheet
+    <FormSheet
       title="Passcode set"
       message="A forgotten passcode can’t be reset. The only way back in is to restore a backup, which brings back only what it holds.">
       {names.length > 0 && (
@@ -43,6 +43,6 @@ export function PasscodeAdviceSheet({names, deletableNames}) {
         variant="secondary"
         onPress={() => closeSheet()}
       />
-    </MessageSheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,10 @@
 import {PASSWORD_FORM_SCHEMA} from '../../rules/backup_password';
 import {getUserMessage} from '../../rules/user_error';
 import {Button} from '../controls/button';
+import {PasswordField} from '../controls/password_field';
 import {useForm} from '../hooks/use_form';
+import {FormSheet} from '../sheets/form_sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
-import {MessageSheet} from './message_sheet';
-import {PasswordField} from './password_field';
 
 /** Resolves to the result of `onSubmit(password)`, and stays open if it fails. */
 export function PasswordSheet({onSubmit}) {
@@ -18,14 +18,12 @@ export function PasswordSheet({onSubmit}) {
       ),
   });
   return (
-    <MessageSheet
+    <FormSheet
       title="This backup has a password"
       message="Enter the one that was chosen when the backup was made.">
       <PasswordField
         form={form}
-        name="password"
         label="Backup password"
-        autoComplete="current-password"
         onSubmitEditing={form.submitForm}
       />
       <Button
@@ -33,6 +31,6 @@ export function PasswordSheet({onSubmit}) {
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />
-    </MessageSheet>
+    </FormSheet>
   );
 }

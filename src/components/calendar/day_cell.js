@@ -1,15 +1,13 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import {formatWallDate} from '../../rules/date_labels';
+import {MAX_FIXED_BOX_FONT_SCALE} from '../../theme/tokens';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
 import {useStores} from '../hooks/use_stores';
 import {createThemedStyles} from '../hooks/use_theme';
 import {ITEM_KINDS} from './item_kinds';
 import {KindDot} from './kind_dot';
-
-// Seven columns cannot widen, so their text grows only this far.
-export const MAX_GRID_FONT_SCALE = 1.4;
 
 export const DayCell = observer(function DayCell({
   date,
@@ -42,7 +40,7 @@ export const DayCell = observer(function DayCell({
         <Text
           variant={isSelected ? 'strong' : 'body'}
           tone={isSelected ? 'onAccent' : 'ink'}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}>
           {formatWallDate(date, 'd')}
         </Text>
       </View>

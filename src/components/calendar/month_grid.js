@@ -2,11 +2,11 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {formatWallDate} from '../../rules/date_labels';
 import {listMonthWeeks} from '../../rules/months';
-import {MARGIN} from '../../theme/tokens';
+import {MARGIN, MAX_FIXED_BOX_FONT_SCALE} from '../../theme/tokens';
 import {Text} from '../controls/text';
 import {useStores} from '../hooks/use_stores';
 import {useWindowLayout} from '../hooks/use_window_layout';
-import {DayCell, MAX_GRID_FONT_SCALE} from './day_cell';
+import {DayCell} from './day_cell';
 import {ITEM_KINDS} from './item_kinds';
 import {KindDot} from './kind_dot';
 
@@ -17,7 +17,7 @@ export const MonthGrid = observer(function MonthGrid() {
     calendar.month,
     services.locale.getFirstWeekday(),
   );
-  // Only the first and the last week can have gaps.
+  // Only the first and the last week can have empty cells.
   const fullWeek = weeks[1];
   return (
     <View>
@@ -27,7 +27,7 @@ export const MonthGrid = observer(function MonthGrid() {
             key={index}
             variant="caption"
             tone="muted"
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
             style={styles.weekday}>
             {formatWallDate(date, 'EEEEE')}
           </Text>
@@ -45,7 +45,7 @@ export const MonthGrid = observer(function MonthGrid() {
                 isCompact={isShort}
               />
             ) : (
-              <View key={index} style={styles.gap} />
+              <View key={index} style={styles.emptyCell} />
             ),
           )}
         </View>
@@ -67,7 +67,7 @@ export const MonthGrid = observer(function MonthGrid() {
 const styles = StyleSheet.create({
   week: {flexDirection: 'row'},
   weekday: {flex: 1, paddingBottom: 6, textAlign: 'center'},
-  gap: {flex: 1},
+  emptyCell: {flex: 1},
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,12 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import * as v from 'valibot';
 import {buildWallMonth, getMonthName, MONTH_NUMBERS} from '../../rules/months';
-import {GAP, MARGIN} from '../../theme/tokens';
 import {Button} from '../controls/button';
 import {FormField} from '../controls/form_field';
 import {IconButton} from '../controls/icon_button';
 import {useForm} from '../hooks/use_form';
-import {Sheet} from '../sheets/sheet';
+import {FormSheet} from '../sheets/form_sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
 
 const SCHEMA = v.object({
@@ -41,7 +40,7 @@ export function MonthPickerSheet({month}) {
   }
 
   return (
-    <Sheet title="Go to month" contentStyle={styles.content}>
+    <FormSheet title="Go to month">
       <View style={styles.yearRow}>
         <FormField
           form={form}
@@ -79,12 +78,11 @@ export function MonthPickerSheet({month}) {
           />
         ))}
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {gap: GAP, paddingHorizontal: MARGIN},
   yearRow: {flexDirection: 'row', gap: 4},
   yearField: {flex: 1},
   // Level with the input, which is below its label.

@@ -1,17 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
-import {TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CENTERED_COLUMN, GAP, MARGIN, TYPOGRAPHY} from '../../theme/tokens';
 import {Button} from '../controls/button';
 import {Icon} from '../controls/icon';
-import {createThemedStyles, useTheme} from '../hooks/use_theme';
+import {TextInput} from '../controls/text_input';
 import {Card} from '../layout/card';
 import {CaptureChips} from './capture_chips';
 
 /** The input is multiline so that pasted line breaks reach the TodoEntry. */
 export const AddTodoRow = observer(function AddTodoRow({entry, color}) {
-  const theme = useTheme();
-  const styles = useStyles();
   return (
     <View style={styles.container}>
       <Card>
@@ -23,12 +21,11 @@ export const AddTodoRow = observer(function AddTodoRow({entry, color}) {
         <View style={styles.row}>
           <Icon icon={Plus} color={color} />
           <TextInput
+            isInline
             aria-label="Add a to-do"
             placeholder="Add a to-do"
-            placeholderTextColor={theme.muted}
             multiline
-            rows={1}
-            disableFullscreenUI
+
             value={entry.text}
             onChangeText={entry.setText}
             style={styles.input}
@@ -42,7 +39,7 @@ export const AddTodoRow = observer(function AddTodoRow({entry, color}) {
   );
 });
 
-const useStyles = createThemedStyles(theme => ({
+const styles = StyleSheet.create({
   container: {
     ...CENTERED_COLUMN,
     paddingHorizontal: MARGIN,
@@ -63,12 +60,10 @@ const useStyles = createThemedStyles(theme => ({
   },
   input: {
     ...TYPOGRAPHY.body,
-    flex: 1,
+    // A phone's multiline input grows by itself; the preview needs this.
+    fieldSizing: 'content',
     maxHeight: 120,
     paddingTop: 14,
     paddingBottom: 14,
-    color: theme.ink,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
-}));
+});

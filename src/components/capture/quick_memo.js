@@ -7,8 +7,8 @@ import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getUserMessage} from '../../rules/user_error';
 import {MARGIN, RAISED_SHADOW} from '../../theme/tokens';
+import {AlertText} from '../controls/alert_text';
 import {IconButton} from '../controls/icon_button';
-import {Text} from '../controls/text';
 import {useIsMotionEnabled} from '../hooks/use_is_motion_enabled';
 import {useStores} from '../hooks/use_stores';
 import {createThemedStyles, useTheme} from '../hooks/use_theme';
@@ -89,13 +89,12 @@ export const QuickMemo = observer(function QuickMemo() {
           </View>
           <MemoInput inputRef={inputRef} />
           {capture.save_error && (
-            <Text
+            <AlertText
               variant="label"
               tone="onSticky"
-              role="alert"
-              style={styles.error}>
-              Not saved yet. {getUserMessage(capture.save_error)}
-            </Text>
+              style={styles.error}
+              message={`Not saved yet. ${getUserMessage(capture.save_error)}`}
+            />
           )}
           <MemoFooter
             paperColor={paperColor}

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {MAX_FIXED_BOX_FONT_SCALE} from '../../theme/tokens';
 import {createThemedStyles} from '../hooks/use_theme';
 import {Text} from './text';
 
@@ -6,7 +7,10 @@ export function Badge({count, style}) {
   const styles = useStyles();
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="label" tone="onDanger">
+      <Text
+        variant="label"
+        tone="onDanger"
+        maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}>
         {count}
       </Text>
     </View>

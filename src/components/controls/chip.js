@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 12,
+    paddingVertical: 8,
   },
   removableContent: {paddingRight: 0},
   label: {flexShrink: 1},

@@ -6,10 +6,12 @@ import {iconButtonStyles} from './icon_button';
 
 /**
  * Opens the system's pull-down menu. Each of `items` is `{label, icon,
- * isChecked, isDestructive, onPress}`; falsy entries are skipped.
+ * isChecked, isDestructive, onPress}`; falsy entries are skipped. Screen readers
+ * get `label` and `value` instead of the children.
  */
 export function MenuButton({
   label = 'More',
+  value,
   icon = Ellipsis,
   color,
   items,
@@ -17,7 +19,7 @@ export function MenuButton({
 }) {
   const {Menu} = useStores().services;
   return (
-    <Menu label={label} items={items.filter(Boolean)}>
+    <Menu label={label} value={value} items={items.filter(Boolean)}>
       {children ?? (
         <View style={iconButtonStyles.target}>
           <Icon icon={icon} color={color} />

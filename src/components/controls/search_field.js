@@ -1,10 +1,11 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import {TextInput, View} from 'react-native';
-import {RADIUS, TYPOGRAPHY} from '../../theme/tokens';
-import {createThemedStyles, useTheme} from '../hooks/use_theme';
+import {View} from 'react-native';
+import {RADIUS} from '../../theme/tokens';
+import {createThemedStyles} from '../hooks/use_theme';
 import {Icon} from './icon';
 import {IconButton} from './icon_button';
+import {TextInput} from './text_input';
 
 export function SearchField({
   label,
@@ -13,16 +14,15 @@ export function SearchField({
   style,
   ...inputProps
 }) {
-  const theme = useTheme();
   const styles = useStyles();
   return (
     <View style={[styles.field, style]}>
       <Icon icon={Search} size={20} tone="muted" />
       <TextInput
+        isInline
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={theme.muted}
-        selectionColor={theme.accent}
+
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -53,13 +53,7 @@ const useStyles = createThemedStyles(theme => ({
     backgroundColor: theme.sunken,
   },
   input: {
-    ...TYPOGRAPHY.input,
-    flex: 1,
-    minWidth: 0,
     minHeight: 46,
     paddingHorizontal: 8,
-    color: theme.ink,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

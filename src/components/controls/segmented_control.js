@@ -1,5 +1,9 @@
 import {View} from 'react-native';
-import {RADIUS, TOUCH_TARGET} from '../../theme/tokens';
+import {
+  MAX_FIXED_BOX_FONT_SCALE,
+  RADIUS,
+  TOUCH_TARGET,
+} from '../../theme/tokens';
 import {createThemedStyles} from '../hooks/use_theme';
 import {Icon} from './icon';
 import {Text} from './text';
@@ -25,7 +29,10 @@ export function SegmentedControl({options, value, onChange, style}) {
               {option.icon ? (
                 <Icon icon={option.icon} size={20} tone={tone} />
               ) : (
-                <Text variant={isSelected ? 'label' : 'caption'} tone={tone}>
+                <Text
+                  variant={isSelected ? 'label' : 'caption'}
+                  tone={tone}
+                  maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}>
                   {option.label}
                 </Text>
               )}

@@ -1,11 +1,12 @@
-import {TextInput, View} from 'react-native';
-import {RADIUS, TYPOGRAPHY} from '../../theme/tokens';
-import {createThemedStyles, useTheme} from '../hooks/use_theme';
+import {View} from 'react-native';
+import {RADIUS} from '../../theme/tokens';
+import {createThemedStyles} from '../hooks/use_theme';
+import {AlertText} from './alert_text';
 import {Text} from './text';
+import {TextInput} from './text_input';
 
 /** A labelled input with its validation `error` beneath it. */
 export function TextField({label, error, style, ...inputProps}) {
-  const theme = useTheme();
   const styles = useStyles();
   return (
     <View style={[styles.field, style]}>
@@ -14,16 +15,11 @@ export function TextField({label, error, style, ...inputProps}) {
       </Text>
       <TextInput
         aria-label={label}
-        placeholderTextColor={theme.muted}
-        selectionColor={theme.accent}
+
         style={[styles.input, Boolean(error) && styles.invalidInput]}
         {...inputProps}
       />
-      {Boolean(error) && (
-        <Text variant="caption" tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <AlertText variant="caption" message={error} />
     </View>
   );
 }
@@ -31,15 +27,12 @@ export function TextField({label, error, style, ...inputProps}) {
 const useStyles = createThemedStyles(theme => ({
   field: {gap: 4},
   input: {
-    ...TYPOGRAPHY.input,
     minHeight: 48,
     paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: theme.line,
     borderRadius: RADIUS.control,
     backgroundColor: theme.surface,
-    color: theme.ink,
-    outlineColor: theme.accent,
   },
   invalidInput: {borderColor: theme.danger},
 }));

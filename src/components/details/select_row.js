@@ -15,7 +15,7 @@ export function SelectRow({
     onPress: () => onChange(option),
   }));
   return (
-    <MenuButton label={label} items={items}>
+    <MenuButton label={label} value={formatOption(value)} items={items}>
       <ListRow label={label} value={formatOption(value)} hasChevron />
     </MenuButton>
   );

@@ -1,12 +1,10 @@
-import {StyleSheet} from 'react-native';
 import * as v from 'valibot';
 import {normalizeText} from '../../rules/html/text_to_html';
 import {parseLinkAddress} from '../../rules/text_links';
-import {GAP, MARGIN} from '../../theme/tokens';
 import {Button} from '../controls/button';
 import {FormField} from '../controls/form_field';
 import {useForm} from '../hooks/use_form';
-import {Sheet} from '../sheets/sheet';
+import {FormSheet} from '../sheets/form_sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
 
 const LINK_SCHEMA = v.object({
@@ -31,9 +29,7 @@ export function LinkSheet({href, needsText}) {
       closeSheet({href: parseLinkAddress(address), text: text || address}),
   });
   return (
-    <Sheet
-      title={href ? 'Edit link' : 'Add a link'}
-      contentStyle={styles.content}>
+    <FormSheet title={href ? 'Edit link' : 'Add a link'}>
       <FormField
         form={form}
         name="address"
@@ -55,10 +51,6 @@ export function LinkSheet({href, needsText}) {
         />
       )}
       <Button label="Save link" onPress={form.submitForm} />
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: GAP, paddingHorizontal: MARGIN},
-});

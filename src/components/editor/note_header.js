@@ -3,7 +3,7 @@ import {StatusBar, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {getUserMessage} from '../../rules/user_error';
 import {CENTERED_COLUMN, MARGIN} from '../../theme/tokens';
-import {Text} from '../controls/text';
+import {AlertText} from '../controls/alert_text';
 import {NoteDetailsBar} from '../details/note_details_bar';
 import {BackButton} from '../header/back_button';
 import {HeaderBar} from '../header/header_bar';
@@ -25,12 +25,11 @@ export const NoteHeader = observer(function NoteHeader({session, noteStyle}) {
   const footer = (
     <View style={CENTERED_COLUMN}>
       {session.save_error && (
-        <Text
+        <AlertText
           variant="label"
-          role="alert"
-          style={[styles.error, {color: background.dangerInk}]}>
-          Not saved yet. {getUserMessage(session.save_error)}
-        </Text>
+          style={[styles.error, {color: background.dangerInk}]}
+          message={`Not saved yet. ${getUserMessage(session.save_error)}`}
+        />
       )}
       {!(isShort && isKeyboardVisible) && (
         <NoteDetailsBar

@@ -52,7 +52,7 @@ export const ViewControls = observer(function ViewControls({folder, style}) {
         onChange={value => folder.update({view: value})}
         style={styles.views}
       />
-      <MenuButton label="Sort" items={sortItems}>
+      <MenuButton label="Sort" value={SORT_LABELS[sort]} items={sortItems}>
         <View style={styles.sort}>
           <Icon icon={sortReversed ? ArrowDownUp : ArrowUpDown} size={17} />
           {contentWidth >= MIN_WIDTH_FOR_SORT_LABEL && (

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
-import {GAP, MARGIN} from '../../theme/tokens';
+import {GAP, MARGIN, MAX_FIXED_BOX_FONT_SCALE} from '../../theme/tokens';
 import {MenuButton} from '../controls/menu_button';
 import {Text} from '../controls/text';
 import {useFolderMenuItems} from '../folders/use_folder_menu_items';
@@ -40,6 +40,7 @@ export const FolderHeader = observer(function FolderHeader({folder}) {
       <Text
         variant="title"
         role="heading"
+        maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
         numberOfLines={1}
         font={font}
         isBold

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {MAX_FIXED_BOX_FONT_SCALE} from '../../theme/tokens';
 import {Text} from '../controls/text';
 import {BackButton} from './back_button';
 import {HeaderBar} from './header_bar';
@@ -11,6 +12,7 @@ export function ScreenHeader({title, onBack, children}) {
       <Text
         variant="title"
         role="heading"
+        maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
         numberOfLines={1}
         style={styles.title}>
         {title}

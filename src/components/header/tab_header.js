@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {MAX_FIXED_BOX_FONT_SCALE} from '../../theme/tokens';
 import {Text} from '../controls/text';
 import {HeaderBar} from './header_bar';
 
@@ -12,7 +13,11 @@ export function TabHeader({title, overline, children}) {
             {overline}
           </Text>
         )}
-        <Text variant="display" role="heading" numberOfLines={1}>
+        <Text
+          variant="display"
+          role="heading"
+          maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
+          numberOfLines={1}>
           {title}
         </Text>
       </View>

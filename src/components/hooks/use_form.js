@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 /** Formik with a valibot `schema`; `onSubmit` receives the schema's output. */
 export function useForm({schema, initialValues, onSubmit}) {
-  return useFormik({
+  const form = useFormik({
     initialValues,
     validate(values) {
       const {issues} = v.safeParse(schema, values);
@@ -13,4 +13,6 @@ export function useForm({schema, initialValues, onSubmit}) {
     onSubmit: async (values, helpers) =>
       onSubmit(v.parse(schema, values), helpers),
   });
+  // A busy button is disabled, but the keyboard's return key is not.
+  return {...form, submitForm: () => form.isSubmitting || form.submitForm()};
 }

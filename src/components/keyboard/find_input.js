@@ -1,21 +1,21 @@
-import {TextInput, View} from 'react-native';
-import {RADIUS, TOUCH_TARGET, TYPOGRAPHY} from '../../theme/tokens';
-import {createThemedStyles, useTheme} from '../hooks/use_theme';
+import {View} from 'react-native';
+import {RADIUS, TOUCH_TARGET} from '../../theme/tokens';
+import {TextInput} from '../controls/text_input';
+import {createThemedStyles} from '../hooks/use_theme';
 
 /** A compact input for the find bar; children follow the text. */
 export function FindInput({label, children, ...inputProps}) {
-  const theme = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <TextInput
+        isInline
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
         blurOnSubmit={false}
         placeholder={label}
-        placeholderTextColor={theme.muted}
-        selectionColor={theme.accent}
+
         style={styles.input}
         {...inputProps}
       />
@@ -34,12 +34,6 @@ const useStyles = createThemedStyles(theme => ({
     backgroundColor: theme.sunken,
   },
   input: {
-    ...TYPOGRAPHY.input,
-    flex: 1,
-    minWidth: 0,
     minHeight: TOUCH_TARGET,
-    color: theme.ink,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

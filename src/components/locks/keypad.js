@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 import Delete from 'lucide-react-native/icons/delete';
 import {View} from 'react-native';
+import {MAX_FIXED_BOX_FONT_SCALE} from '../../theme/tokens';
 import {IconButton} from '../controls/icon_button';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
@@ -11,7 +12,6 @@ const MIN_KEY_SIZE = 48;
 const MAX_KEY_SIZE = 76;
 const ROW_GAP_RATIO = 0.2;
 const HEIGHT_IN_KEYS = 4 + 3 * ROW_GAP_RATIO;
-const MAX_FONT_SCALE = 1.4;
 
 /** `extraKey` is an optional `{label, icon, onPress}` to the left of zero. */
 export function Keypad({maxHeight, extraKey, disabled, onDigit, onDelete}) {
@@ -32,7 +32,9 @@ export function Keypad({maxHeight, extraKey, disabled, onDigit, onDelete}) {
       disabled={disabled}
       style={[styles.key, size]}
       onPress={() => onDigit(digit)}>
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.digit}>
+      <Text
+        maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
+        style={styles.digit}>
         {digit}
       </Text>
     </Touchable>

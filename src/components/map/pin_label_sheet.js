@@ -1,11 +1,9 @@
-import {StyleSheet} from 'react-native';
 import * as v from 'valibot';
 import {isWithinLength} from '../../rules/graphemes';
-import {GAP, MARGIN} from '../../theme/tokens';
 import {Button} from '../controls/button';
 import {FormField} from '../controls/form_field';
 import {useForm} from '../hooks/use_form';
-import {Sheet} from '../sheets/sheet';
+import {FormSheet} from '../sheets/form_sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
 
 const MAX_PIN_LABEL_LENGTH = 40;
@@ -39,7 +37,7 @@ export function PinLabelSheet({sketch}) {
   }
 
   return (
-    <Sheet title="Pin" contentStyle={styles.content}>
+    <FormSheet title="Pin">
       <FormField
         form={form}
         name="label"
@@ -50,10 +48,6 @@ export function PinLabelSheet({sketch}) {
         onSubmitEditing={form.submitForm}
       />
       <Button label="Done" onPress={form.submitForm} />
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: GAP, paddingHorizontal: MARGIN},
-});

@@ -10,10 +10,10 @@ import {MARGIN} from '../../theme/tokens';
 import {ListRow} from '../cells/list_row';
 import {Button} from '../controls/button';
 import {Icon} from '../controls/icon';
+import {useBusyTask} from '../hooks/use_busy_task';
 import {useStores} from '../hooks/use_stores';
 import {Sheet} from '../sheets/sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
-import {useBusyTask} from './use_busy_task';
 
 const SOURCES = [
   {id: 'camera', label: 'Take a photo', icon: Camera, permission: 'camera'},
@@ -24,7 +24,7 @@ const SOURCES = [
 
 /** Resolves to the id of a source, once its permission has been granted. */
 export const AttachSheet = observer(function AttachSheet() {
-  const {app, media, services} = useStores();
+  const {app, media, services, toasts} = useStores();
   const {permissions} = media;
   const closeSheet = useCloseSheet();
 
@@ -66,7 +66,9 @@ export const AttachSheet = observer(function AttachSheet() {
           label="Open Settings"
           variant="secondary"
           style={styles.settingsButton}
-          onPress={() => services.links.openSystemSettings()}
+          onPress={() =>
+            toasts.reportFailure(services.links.openSystemSettings())
+          }
         />
       )}
     </Sheet>

@@ -4,11 +4,11 @@ import Printer from 'lucide-react-native/icons/printer';
 import Send from 'lucide-react-native/icons/send';
 import {when} from 'mobx';
 import {ListRow} from '../cells/list_row';
+import {useBusyTask} from '../hooks/use_busy_task';
 import {useStores} from '../hooks/use_stores';
 import {Sheet} from '../sheets/sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
 import {TransferSheet} from '../transfer/transfer_sheet';
-import {useBusyTask} from './use_busy_task';
 
 /** Shares the stored note, so the caller saves pending changes first. */
 export function ShareSheet({noteId}) {

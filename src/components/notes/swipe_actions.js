@@ -37,7 +37,12 @@ export function SwipeActions({note, onOpenMenu, style, children}) {
   function closeActions() {
     'worklet';
     translateX.set(
-      withTiming(0, SNAP_ANIMATION, () => scheduleOnRN(setIsSwiped, false)),
+      withTiming(0, SNAP_ANIMATION, isFinished => {
+        // A new swipe cancels the animation, and still needs the actions.
+        if (isFinished) {
+          scheduleOnRN(setIsSwiped, false);
+        }
+      }),
     );
   }
 

@@ -1,8 +1,5 @@
-import {StyleSheet} from 'react-native';
-import {GAP, MARGIN} from '../../theme/tokens';
 import {Button} from '../controls/button';
-import {Text} from '../controls/text';
-import {Sheet} from './sheet';
+import {FormSheet} from './form_sheet';
 import {useCloseSheet} from './sheet_context';
 
 /** Resolves to true if confirmed. A null `cancelLabel` leaves one button. */
@@ -15,8 +12,7 @@ export function ConfirmSheet({
 }) {
   const closeSheet = useCloseSheet();
   return (
-    <Sheet title={title} contentStyle={styles.content}>
-      <Text tone="muted">{message}</Text>
+    <FormSheet title={title} message={message}>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
@@ -29,10 +25,6 @@ export function ConfirmSheet({
           onPress={() => closeSheet(false)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: GAP, paddingHorizontal: MARGIN},
-});

@@ -11,9 +11,9 @@ import {ATTACHMENT_KIND_LABELS} from '../../rules/attachments';
 import {Button} from '../controls/button';
 import {IconButton} from '../controls/icon_button';
 import {ScreenHeader} from '../header/screen_header';
+import {useBusyTask} from '../hooks/use_busy_task';
 import {useStores} from '../hooks/use_stores';
 import {Screen} from '../layout/screen';
-import {useBusyTask} from '../media/use_busy_task';
 import {useMenu} from '../sheets/menu_sheet';
 import {Overlay} from '../sheets/overlay';
 import {useCloseSheet} from '../sheets/sheet_context';
@@ -35,7 +35,7 @@ export const SketchFrame = observer(function SketchFrame({
   const openMenu = useMenu();
 
   const [isSaving, saveSketch] = useBusyTask(async () => {
-    // The snapshot is of the mounted Svg, which must have caught up.
+    // The snapshot is of the mounted Svg, which must have rendered the scene.
     await when(() => !sketch.is_scene_loading);
     await new Promise(resolve => requestAnimationFrame(resolve));
     closeSheet(await media.saveSketch(sketch, svgRef.current));

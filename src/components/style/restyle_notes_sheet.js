@@ -1,6 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import {observer} from 'mobx-react';
-import {useState, useTransition} from 'react';
+import {useState} from 'react';
 import {getDisplayTitle, getSingleLinePreview} from '../../rules/note_preview';
 import {
   hasOwnStyle,
@@ -9,6 +9,7 @@ import {
   STYLE_FIELDS,
 } from '../../theme/item_style';
 import {Button} from '../controls/button';
+import {useBusyTask} from '../hooks/use_busy_task';
 import {useStores} from '../hooks/use_stores';
 import {Card} from '../layout/card';
 import {useCloseSheet} from '../sheets/sheet_context';
@@ -25,18 +26,17 @@ export const RestyleNotesSheet = observer(function RestyleNotesSheet({notes}) {
   const {notes: noteStore} = useStores();
   const closeSheet = useCloseSheet();
   const [changes, setChanges] = useState({});
-  const [isSaving, startSaving] = useTransition();
   const restyledNotes = notes.map(note => ({...note, ...changes}));
   const [firstNote] = restyledNotes;
   const noteStyle = useNoteStyle(firstNote);
 
-  async function saveChanges() {
+  const [isSaving, saveChanges] = useBusyTask(async () => {
     if (isEmpty(changes)) {
       closeSheet(false);
     } else if (await noteStore.updateNotes(notes, changes)) {
       closeSheet(true);
     }
-  }
+  });
 
   const preview = (
     <>
@@ -62,7 +62,7 @@ export const RestyleNotesSheet = observer(function RestyleNotesSheet({notes}) {
       title={notes.length === 1 ? 'Note style' : `Style ${notes.length} notes`}
       isDirty={!isEmpty(changes)}
       isSaving={isSaving}
-      onSave={() => startSaving(saveChanges)}>
+      onSave={saveChanges}>
       <StylePicker
         fields={STYLE_FIELDS}
         itemStyle={noteStyle}

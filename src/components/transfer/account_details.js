@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import {observer} from 'mobx-react';
 import {ListRow} from '../cells/list_row';
+import {NavigationRow} from '../cells/navigation_row';
 import {useLiveQuery} from '../hooks/use_live_query';
 import {useStores} from '../hooks/use_stores';
 import {ScrollColumn} from '../layout/scroll_column';
@@ -16,7 +16,6 @@ import {QueueRow} from './queue_row';
 export const AccountDetails = observer(function AccountDetails() {
   const {online, sheets, toasts} = useStores();
   const {account, inbox, outbox} = online;
-  const navigation = useNavigation();
   useLiveQuery(outbox);
 
   async function confirmSignOut() {
@@ -41,12 +40,11 @@ export const AccountDetails = observer(function AccountDetails() {
           label={account.handle}
           description="People send you notes by this handle"
         />
-        <ListRow
+        <NavigationRow
           icon={Inbox}
           label="Inbox"
           value={inbox.count}
-          hasChevron
-          onPress={() => navigation.navigate('Inbox')}
+          routeName="Inbox"
         />
       </Section>
       {outbox.entries.length > 0 && (

@@ -1,14 +1,10 @@
-import {StyleSheet} from 'react-native';
 import {PASSWORD_SCHEMA} from '../../rules/account_forms';
-import {GAP, MARGIN} from '../../theme/tokens';
+import {AlertText} from '../controls/alert_text';
 import {Button} from '../controls/button';
-import {FormField} from '../controls/form_field';
-import {Text} from '../controls/text';
+import {PasswordField} from '../controls/password_field';
 import {useStores} from '../hooks/use_stores';
-import {Sheet} from '../sheets/sheet';
+import {FormSheet} from '../sheets/form_sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
-import {FailureText} from './failure_text';
-import {PASSWORD_FIELD_PROPS} from './field_props';
 import {useServerForm} from './use_server_form';
 
 export function DeleteAccountSheet() {
@@ -24,13 +20,11 @@ export function DeleteAccountSheet() {
     },
   });
   return (
-    <Sheet title="Delete your account?" contentStyle={styles.content}>
-      <Text tone="muted">
-        This removes your Inbox, your cloud connections, and notes that you sent
-        but no one has imported yet. The notes on this phone stay.
-      </Text>
-      <FormField {...PASSWORD_FIELD_PROPS} form={form} />
-      <FailureText message={form.status} />
+    <FormSheet
+      title="Delete your account?"
+      message="This removes your Inbox, your cloud connections, and notes that you sent but no one has imported yet. The notes on this phone stay.">
+      <PasswordField form={form} />
+      <AlertText message={form.status} />
       <Button
         label="Delete forever"
         variant="destructive"
@@ -38,10 +32,6 @@ export function DeleteAccountSheet() {
         onPress={form.submitForm}
       />
       <Button label="Cancel" variant="secondary" onPress={() => closeSheet()} />
-    </Sheet>
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: GAP, paddingHorizontal: MARGIN},
-});

@@ -5,11 +5,11 @@ import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {getUserMessage} from '../../rules/user_error';
 import {GAP} from '../../theme/tokens';
+import {AlertText} from '../controls/alert_text';
 import {useStores} from '../hooks/use_stores';
 import {EmptyState} from '../layout/empty_state';
 import {ErrorState} from '../layout/error_state';
 import {PagedList} from '../layout/paged_list';
-import {FailureText} from './failure_text';
 import {InboxRow} from './inbox_row';
 
 const renderTransfer = ({item}) => <InboxRow transfer={item} />;
@@ -31,7 +31,7 @@ export const InboxList = observer(function InboxList() {
       query={inbox}
       renderItem={renderTransfer}
       ListHeaderComponent={
-        isStale ? <FailureText message={getUserMessage(inbox.error)} /> : null
+        isStale ? <AlertText message={getUserMessage(inbox.error)} /> : null
       }
       ListHeaderComponentStyle={styles.header}
       {...(inbox.error && {

@@ -3,13 +3,12 @@ import {useEffect, useState} from 'react';
 import {RECIPIENT_SCHEMA} from '../../rules/account_forms';
 import {getUserMessage} from '../../rules/user_error';
 import {formatSize} from '../../utils/format_size';
+import {AlertText} from '../controls/alert_text';
 import {Button} from '../controls/button';
-import {FormField} from '../controls/form_field';
 import {Text} from '../controls/text';
 import {useStores} from '../hooks/use_stores';
 import {useCloseSheet} from '../sheets/sheet_context';
-import {FailureText} from './failure_text';
-import {HANDLE_FIELD_PROPS} from './field_props';
+import {HandleField} from './handle_field';
 import {useServerForm} from './use_server_form';
 
 export function RecipientForm({noteId}) {
@@ -35,15 +34,14 @@ export function RecipientForm({noteId}) {
   if (size.failure) {
     return (
       <>
-        <FailureText message={size.failure} />
+        <AlertText message={size.failure} />
         <Button label="OK" variant="secondary" onPress={() => closeSheet()} />
       </>
     );
   }
   return (
     <>
-      <FormField
-        {...HANDLE_FIELD_PROPS}
+      <HandleField
         form={form}
         label="Recipient’s handle"
         autoFocus
@@ -55,7 +53,7 @@ export function RecipientForm({noteId}) {
         They get their own copy of the note as it is now
         {size.byteCount ? ` (${formatSize(size.byteCount)}).` : '.'}
       </Text>
-      <FailureText message={form.status} />
+      <AlertText message={form.status} />
       <Button
         label="Send"
         icon={Send}

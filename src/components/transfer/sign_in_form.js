@@ -2,13 +2,13 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SIGN_IN_SCHEMA, SIGN_UP_SCHEMA} from '../../rules/account_forms';
 import {GAP} from '../../theme/tokens';
+import {AlertText} from '../controls/alert_text';
 import {Button} from '../controls/button';
-import {FormField} from '../controls/form_field';
+import {PasswordField} from '../controls/password_field';
 import {SegmentedControl} from '../controls/segmented_control';
 import {Text} from '../controls/text';
 import {useStores} from '../hooks/use_stores';
-import {FailureText} from './failure_text';
-import {HANDLE_FIELD_PROPS, PASSWORD_FIELD_PROPS} from './field_props';
+import {HandleField} from './handle_field';
 import {useServerForm} from './use_server_form';
 
 const MODES = [
@@ -29,11 +29,6 @@ export function SignInForm({message}) {
     initialValues: INITIAL_VALUES,
     onSubmit: ({handle, password}) => submitCredentials({handle, password}),
   });
-  const passwordProps = {
-    ...PASSWORD_FIELD_PROPS,
-    ...(isSignUp && {autoComplete: 'new-password'}),
-    form,
-  };
 
   function changeMode(newMode) {
     form.resetForm({values: form.values});
@@ -44,20 +39,17 @@ export function SignInForm({message}) {
     <View style={styles.form}>
       <Text tone="muted">{message}</Text>
       <SegmentedControl options={MODES} value={mode} onChange={changeMode} />
-      <FormField
-        {...HANDLE_FIELD_PROPS}
+      <HandleField form={form} label="Handle" autoComplete="username" />
+      <PasswordField
         form={form}
-        label="Handle"
-        autoComplete="username"
-      />
-      <FormField
-        {...passwordProps}
+        autoComplete={isSignUp ? 'new-password' : 'current-password'}
         onSubmitEditing={isSignUp ? undefined : form.submitForm}
       />
       {isSignUp && (
         <>
-          <FormField
-            {...passwordProps}
+          <PasswordField
+            form={form}
+            autoComplete="new-password"
             name="repeatedPassword"
             label="Repeat password"
             onSubmitEditing={form.submitForm}
@@ -68,7 +60,7 @@ export function SignInForm({message}) {
           </Text>
         </>
       )}
-      <FailureText message={form.status} />
+      <AlertText message={form.status} />
       <Button
         label={isSignUp ? 'Create account' : 'Sign in'}
         isBusy={form.isSubmitting}

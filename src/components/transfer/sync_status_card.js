@@ -6,13 +6,13 @@ import {formatSyncResult} from '../../rules/sync_result';
 import {toWallDateTime} from '../../rules/wall_clock';
 import {GAP, MARGIN} from '../../theme/tokens';
 import {formatCount} from '../../utils/format_count';
+import {AlertText} from '../controls/alert_text';
 import {Button} from '../controls/button';
 import {ProgressBar} from '../controls/progress_bar';
 import {Text} from '../controls/text';
 import {useLiveQuery} from '../hooks/use_live_query';
 import {useStores} from '../hooks/use_stores';
 import {Card} from '../layout/card';
-import {FailureText} from './failure_text';
 
 export const SyncStatusCard = observer(function SyncStatusCard({lastResult}) {
   const {app, online, toasts} = useStores();
@@ -39,7 +39,7 @@ export const SyncStatusCard = observer(function SyncStatusCard({lastResult}) {
       {sync.is_running ? (
         <ProgressBar label="Sync progress" fraction={sync.progress} />
       ) : (
-        <FailureText message={sync.failure} />
+        <AlertText message={sync.failure} />
       )}
       <Button
         label="Sync now"

@@ -4,7 +4,7 @@ import {useForm} from '../hooks/use_form';
 import {useStores} from '../hooks/use_stores';
 
 /**
- * useForm for input that the server validates. A refusal appears beside the
+ * useForm for input that the server validates. A rejection appears beside the
  * field that it names, and any other failure becomes `form.status`.
  */
 export function useServerForm({onSubmit, ...options}) {
@@ -18,7 +18,7 @@ export function useServerForm({onSubmit, ...options}) {
     };
   }, []);
 
-  const form = useForm({
+  return useForm({
     ...options,
     async onSubmit(values, {setFieldError, setStatus}) {
       setStatus(undefined);
@@ -35,7 +35,4 @@ export function useServerForm({onSubmit, ...options}) {
       }
     },
   });
-
-  // A busy button is disabled, but the keyboard's return key is not.
-  return {...form, submitForm: () => form.isSubmitting || form.submitForm()};
 }

@@ -6,6 +6,7 @@ import {observer} from 'mobx-react';
 import {useArchiveExport} from '../../components/backup/use_archive_export';
 import {useArchiveImport} from '../../components/backup/use_archive_import';
 import {ListRow} from '../../components/cells/list_row';
+import {NavigationRow} from '../../components/cells/navigation_row';
 import {ScreenHeader} from '../../components/header/screen_header';
 import {useStores} from '../../components/hooks/use_stores';
 import {Screen} from '../../components/layout/screen';
@@ -13,7 +14,7 @@ import {ScrollColumn} from '../../components/layout/scroll_column';
 import {Section} from '../../components/layout/section';
 import {formatDateTime} from '../../rules/backup_labels';
 
-export const BackupScreen = observer(function BackupScreen({navigation}) {
+export const BackupScreen = observer(function BackupScreen() {
   const {lastBackupAt} = useStores().settings;
   const {exportArchive} = useArchiveExport();
   const importArchive = useArchiveImport();
@@ -33,12 +34,11 @@ export const BackupScreen = observer(function BackupScreen({navigation}) {
             icon={Archive}
             onPress={exportArchive}
           />
-          <ListRow
+          <NavigationRow
             label="Wi-Fi share"
             description="Download the zip on a computer"
             icon={Wifi}
-            hasChevron
-            onPress={() => navigation.navigate('WifiShare')}
+            routeName="WifiShare"
           />
         </Section>
         <Section
@@ -50,12 +50,11 @@ export const BackupScreen = observer(function BackupScreen({navigation}) {
             icon={ArchiveRestore}
             onPress={() => importArchive({modes: ['merge', 'replace']})}
           />
-          <ListRow
+          <NavigationRow
             label="Earlier libraries"
             description="What was here before each Replace"
             icon={Library}
-            hasChevron
-            onPress={() => navigation.navigate('EarlierLibraries')}
+            routeName="EarlierLibraries"
           />
         </Section>
       </ScrollColumn>

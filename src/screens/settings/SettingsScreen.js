@@ -6,7 +6,7 @@ import {DeleteAllDataRow} from '../../components/backup/delete_all_data_row';
 import {EditionRow} from '../../components/backup/edition_row';
 import {OverdueReminderRow} from '../../components/calendar/overdue_reminder_row';
 import {TransitionFixRow} from '../../components/calendar/transition_fix_row';
-import {ListRow} from '../../components/cells/list_row';
+import {NavigationRow} from '../../components/cells/navigation_row';
 import {TabHeader} from '../../components/header/tab_header';
 import {useLiveQuery} from '../../components/hooks/use_live_query';
 import {useStores} from '../../components/hooks/use_stores';
@@ -18,7 +18,7 @@ import {AppearanceRow} from '../../components/style/appearance_row';
 import {CloudSyncRow} from '../../components/transfer/cloud_sync_row';
 import {TransferRow} from '../../components/transfer/transfer_row';
 
-export const SettingsScreen = observer(function SettingsScreen({navigation}) {
+export const SettingsScreen = observer(function SettingsScreen() {
   const {trash} = useStores();
   useLiveQuery(trash.counts);
   return (
@@ -34,22 +34,16 @@ export const SettingsScreen = observer(function SettingsScreen({navigation}) {
           <BackupRow />
           <CloudSyncRow />
           <TransferRow />
-          <ListRow
+          <NavigationRow
             label="Trash"
             icon={Trash}
             value={trash.note_count}
-            hasChevron
-            onPress={() => navigation.navigate('Trash')}
+            routeName="Trash"
           />
         </Section>
         <Section title="About">
           <EditionRow />
-          <ListRow
-            label="Credits"
-            icon={Heart}
-            hasChevron
-            onPress={() => navigation.navigate('Credits')}
-          />
+          <NavigationRow label="Credits" icon={Heart} routeName="Credits" />
         </Section>
         <Section>
           <DeleteAllDataRow />

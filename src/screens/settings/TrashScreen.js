@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {observer} from 'mobx-react';
-import {useState} from 'react';
 import {Button} from '../../components/controls/button';
 import {ScreenHeader} from '../../components/header/screen_header';
+import {useBusyTask} from '../../components/hooks/use_busy_task';
 import {useLiveQuery} from '../../components/hooks/use_live_query';
 import {useStores} from '../../components/hooks/use_stores';
 import {EmptyState} from '../../components/layout/empty_state';
@@ -18,7 +18,7 @@ const RETENTION_MESSAGE = `Deleted notes and folders wait here for ${TRASH_RETEN
 
 export const TrashScreen = observer(function TrashScreen() {
   const {folders, sheets, trash} = useStores();
-  const [isEmptying, setIsEmptying] = useState(false);
+  const [isEmptying, emptyTrash] = useBusyTask(trash.emptyTrash);
   useLiveQuery(trash.notes);
   useLiveQuery(trash.counts);
   const hasLockedNotes = trash.locked_folders.length > 0;
@@ -37,9 +37,7 @@ export const TrashScreen = observer(function TrashScreen() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      setIsEmptying(true);
-      await trash.emptyTrash();
-      setIsEmptying(false);
+      await emptyTrash();
     }
   }
 

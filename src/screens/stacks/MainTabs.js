@@ -56,6 +56,8 @@ export const MainTabs = observer(function MainTabs() {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height. This is already the default on iOS.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: theme.muted,
         tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         tabBarLabelStyle: {...TYPOGRAPHY.caption, fontSize: 12},

@@ -1,7 +1,6 @@
 import {BACKUP_SCREENS} from '../backup/routes';
 import {CalendarScreen} from '../calendar/CalendarScreen';
 import {HOME_SCREENS} from '../home/routes';
-import {LOCK_SCREENS} from '../locks/routes';
 import {SearchScreen} from '../search/SearchScreen';
 import {SETTINGS_SCREENS} from '../settings/routes';
 import {STYLE_SCREENS} from '../style/routes';
@@ -21,7 +20,6 @@ export const SearchStack = createStack({
 export const SettingsStack = createStack({
   ...SETTINGS_SCREENS,
   ...BACKUP_SCREENS,
-  ...LOCK_SCREENS,
   ...STYLE_SCREENS,
   ...TRANSFER_SCREENS,
 });

@@ -42,7 +42,7 @@ export const BackgroundPanel = observer(function BackgroundPanel({
   const {isShort} = useWindowLayout();
   const explainLimit = useEditionLimit();
   const [group, setGroup] = useState(ALL_GROUP);
-  // Both stay on offer, so that trying another background loses neither a photo
+  // Both stay selectable, so that trying another background loses neither a photo
   // nor one that a restore brought into Lite.
   const [initialId] = useState(checkedId);
   const [photoId, setPhotoId] = useState(
@@ -102,6 +102,7 @@ export const BackgroundPanel = observer(function BackgroundPanel({
       {(!isShort || group !== ALL_GROUP) && (
         <ScrollView
           horizontal
+          keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
           style={styles.filters}
           contentContainerStyle={styles.filterRow}>

@@ -1,16 +1,17 @@
 import {useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 import {parseHexColor} from '../../../theme/colors';
-import {TOUCH_TARGET, TYPOGRAPHY} from '../../../theme/tokens';
+import {MAX_FIXED_BOX_FONT_SCALE, TOUCH_TARGET} from '../../../theme/tokens';
+import {AlertText} from '../../controls/alert_text';
 import {Text} from '../../controls/text';
-import {createThemedStyles, useTheme} from '../../hooks/use_theme';
+import {TextInput} from '../../controls/text_input';
+import {createThemedStyles} from '../../hooks/use_theme';
 
 /**
  * Changes the colour as the user types. While the text is not a colour, the one
  * from before the edit applies, so a mistyped "#12345" does not leave "#123".
  */
 export function HexField({color, onChange, onFocusChange}) {
-  const theme = useTheme();
   const styles = useStyles();
   // A draft belongs to one colour, so choosing another one discards it.
   const [lastDraft, setDraft] = useState(null);
@@ -39,9 +40,7 @@ export function HexField({color, onChange, onFocusChange}) {
           Your own colour
         </Text>
         {draft.isInvalid && (
-          <Text variant="caption" tone="danger" role="alert">
-            Type a code such as #177F7C.
-          </Text>
+          <AlertText variant="caption" message="Type a code such as #177F7C." />
         )}
       </View>
       <TextInput
@@ -50,8 +49,8 @@ export function HexField({color, onChange, onFocusChange}) {
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"
+        maxFontSizeMultiplier={MAX_FIXED_BOX_FONT_SCALE}
         selectTextOnFocus
-        selectionColor={theme.accent}
         style={styles.input}
         onChangeText={handleChangeText}
         onFocus={() => onFocusChange(true)}
@@ -65,13 +64,10 @@ const useStyles = createThemedStyles(theme => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8},
   labels: {flex: 1},
   input: {
-    ...TYPOGRAPHY.input,
     width: 120,
     minHeight: TOUCH_TARGET,
     borderRadius: TOUCH_TARGET / 2,
     backgroundColor: theme.sunken,
-    color: theme.ink,
-    outlineColor: theme.accent,
     textAlign: 'center',
   },
 }));

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useStores} from '../hooks/use_stores';
+import {useStores} from './use_stores';
 
 /** Returns `[isBusy, runTask]`. A failure of the async `task` is shown. */
 export function useBusyTask(task) {

@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {GAP, MARGIN} from '../../theme/tokens';
 import {Text} from '../controls/text';
-import {Sheet} from '../sheets/sheet';
+import {Sheet} from './sheet';
 
-/** A sheet with a paragraph above a column of fields and buttons. */
-export function MessageSheet({title, message, children}) {
+/** A sheet with a column of fields and buttons, below an optional `message`. */
+export function FormSheet({title, message, children}) {
   return (
     <Sheet title={title} contentStyle={styles.content}>
-      <Text tone="muted">{message}</Text>
+      {Boolean(message) && <Text tone="muted">{message}</Text>}
       {children}
     </Sheet>
   );

@@ -1,10 +1,13 @@
-import {FormField} from '../controls/form_field';
+import {FormField} from './form_field';
 
 export function PasswordField(props) {
   return (
     <FormField
+      name="password"
+      label="Password"
       secureTextEntry
       autoCapitalize="none"
+      autoComplete="current-password"
       autoCorrect={false}
       {...props}
     />
