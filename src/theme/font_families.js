@@ -1,4 +1,4 @@
-const OPEN_FONT_LICENCE = 'SIL Open Font License 1.1';
+const OPEN_FONT_LICENSE = 'SIL Open Font License 1.1';
 
 // A family has four files in assets/fonts/, named after `name` without spaces.
 // `scale` evens out how large the families look at the same point size.
@@ -101,7 +101,7 @@ const FAMILIES = [
 
 /** The bundled font families. */
 export const FONTS = FAMILIES.map(family => ({
-  licence: OPEN_FONT_LICENCE,
+  license: OPEN_FONT_LICENSE,
   filePrefix: family.name.replaceAll(' ', ''),
   boldWeight: 'Bold',
   scale: 1,

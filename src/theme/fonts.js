@@ -10,7 +10,7 @@ const FACE_STYLES = [
   {isBold: true, isItalic: true},
 ];
 
-export const DEFAULT_FONT_ID = 'inter';
+const DEFAULT_FONT_ID = 'inter';
 export const DEFAULT_FONT_SIZE = 17;
 
 /** `fallback` is the CSS generic family for scripts that a font lacks. */

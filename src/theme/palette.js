@@ -17,7 +17,7 @@ const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 const MAX_SOLID_LIGHTNESS = 0.52;
 
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 
 export {wcagContrast as getContrast};
 

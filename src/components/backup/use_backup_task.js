@@ -10,10 +10,14 @@ export function useBackupTask() {
   const {backup, locks, services, sheets} = useStores();
   const {unlockFolder} = usePasscodePrompts();
 
-  /** Resolves to the result of `work(onProgress)`, or undefined if cancelled. */
-  async function runWithProgress(title, work, {isCancellable = true} = {}) {
+  /** Resolves like `operation(onProgress)`, or to undefined if cancelled. */
+  async function runWithProgress(
+    title,
+    operation,
+    {isCancellable = true} = {},
+  ) {
     const task = BackupTask.create({}, services);
-    const result = task.run(work);
+    const result = task.run(operation);
     const completion = Promise.allSettled([result]);
     await sheets.open(ProgressOverlay, {
       title,
@@ -21,7 +25,7 @@ export function useBackupTask() {
       completion,
       isCancellable,
     });
-    // A lock removes the overlay before the work has finished.
+    // A lock removes the overlay before the operation has finished.
     task.cancel();
     return result;
   }
@@ -44,8 +48,8 @@ export function useBackupTask() {
     }
   }
 
-  /** Offers to unlock each locked folder of `folderIds`, only while `work` runs. */
-  async function withUnlockedFolders(folderIds, promptOptions, work) {
+  /** Prompts to unlock each of `folderIds` for the duration of `operation`. */
+  async function withUnlockedFolders(folderIds, promptOptions, operation) {
     const lockedIds = folderIds.filter(locks.isLocked);
     try {
       for (const folderId of lockedIds) {
@@ -53,7 +57,7 @@ export function useBackupTask() {
           return undefined;
         }
       }
-      return await work();
+      return await operation();
     } finally {
       await locks.lockScopes(lockedIds);
     }

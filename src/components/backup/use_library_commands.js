@@ -12,12 +12,12 @@ export function useLibraryCommands() {
   const {confirmAppPasscodeOf, confirmCurrentPasscodes, confirmPasscodesOf} =
     useLibraryPasscodes();
 
-  /** A truthy result of `authorize` is passed to `getConfirmation` and `work`. */
+  /** `getConfirmation` and `operation` receive a truthy `authorize` result. */
   function runCommand({
     authorize,
     getConfirmation,
     progressTitle,
-    work,
+    operation,
     successMessage,
   }) {
     return runFlow('That didn’t finish', async () => {
@@ -28,7 +28,7 @@ export function useLibraryCommands() {
         locks.session_id === sessionId &&
         (await sheets.open(ConfirmSheet, getConfirmation(authorization)));
       if (isConfirmed) {
-        await runWithProgress(progressTitle, () => work(authorization), {
+        await runWithProgress(progressTitle, () => operation(authorization), {
           isCancellable: false,
         });
         toasts.show(successMessage);
@@ -41,11 +41,14 @@ export function useLibraryCommands() {
     await libraries.reload();
     const libraryIds = [];
     for (const library of libraries.rows.filter(row => row.summary)) {
-      const answer = await confirmPasscodesOf(library, 'Keep that library');
-      if (answer === undefined) {
+      const promptResult = await confirmPasscodesOf(
+        library,
+        'Keep that library',
+      );
+      if (promptResult === undefined) {
         return undefined;
       }
-      if (answer) {
+      if (promptResult) {
         libraryIds.push(library.id);
       }
     }
@@ -63,7 +66,7 @@ export function useLibraryCommands() {
           confirmLabel: 'Switch library',
         }),
         progressTitle: 'Switching',
-        work: () => libraries.activateLibrary(library.id),
+        operation: () => libraries.activateLibrary(library.id),
         successMessage: 'Switched to the earlier library',
       }),
 
@@ -77,7 +80,7 @@ export function useLibraryCommands() {
           isDestructive: true,
         }),
         progressTitle: 'Deleting',
-        work: () => libraries.deleteLibrary(library.id),
+        operation: () => libraries.deleteLibrary(library.id),
         successMessage: 'Library deleted',
       }),
 
@@ -95,7 +98,7 @@ export function useLibraryCommands() {
           isDestructive: true,
         }),
         progressTitle: 'Deleting',
-        work: libraries.deleteAllData,
+        operation: libraries.deleteAllData,
         successMessage: 'All data deleted',
       }),
   };

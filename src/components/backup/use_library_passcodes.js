@@ -13,9 +13,9 @@ export function useLibraryPasscodes() {
   async function confirmEveryPasscode(options) {
     const folders = await listProtectedFolders(options.db);
     for (const scope of [APP_SCOPE, ...folders.map(folder => folder.id)]) {
-      const answer = await confirmPasscode(scope, options);
-      if (!answer) {
-        return answer;
+      const promptResult = await confirmPasscode(scope, options);
+      if (!promptResult) {
+        return promptResult;
       }
     }
     return true;

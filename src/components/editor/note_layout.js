@@ -15,7 +15,7 @@ const ReadOnlyNote = lazy(async () => ({
   default: (await import('./read_only/read_only_note')).ReadOnlyNote,
 }));
 
-/** The pane keeps its place in the tree, because a WebView reloads if it moves. */
+/** The pane keeps its index in the tree, because a remounted WebView reloads. */
 export const NoteLayout = observer(function NoteLayout() {
   const {session} = useStores().editor;
   const noteStyle = useNoteStyle(session?.note);

@@ -12,7 +12,7 @@ const LEAVE_PROMPT = {
   isDestructive: true,
 };
 
-/** Stores the last keys before the screen closes, and asks if that fails. */
+/** Stores pending edits before the screen closes, and asks if that fails. */
 export function useSaveBeforeLeaving(session) {
   const {editor, sheets} = useStores();
   const navigation = useNavigation();
@@ -30,7 +30,7 @@ export function useSaveBeforeLeaving(session) {
     [editor, navigation, session, sheets],
   );
 
-  // This also cancels iOS's swipe, so it is on only after a failure.
+  // This also cancels iOS's swipe, so it is enabled only after a failure.
   usePreventRemove(session.save_error !== null, saveAndLeave);
 
   // A swipe keeps the WebView until it ends, but a button destroys it at once.

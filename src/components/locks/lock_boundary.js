@@ -7,7 +7,7 @@ import {useBiometricPrompt} from './use_biometric_prompt';
 import {usePendingAdvice} from './use_pending_advice';
 
 /**
- * Shows the app's Lock screen. The gate has emptied the screens by then; their
+ * Shows the app's Lock screen. Query results are cleared by then; the
  * navigators stay mounted so that unlocking returns to the same route.
  */
 export const LockBoundary = observer(function LockBoundary({children}) {

@@ -7,14 +7,14 @@ import {useStores} from '../hooks/use_stores';
  */
 export function useBiometricPrompt(scope, hasFocus = true) {
   const {app, locks, sheets} = useStores();
-  const lastVisitKey = useRef(null);
-  const visitKey = `${scope}:${locks.session_id}`;
+  const lastPromptKeyRef = useRef(null);
+  const promptKey = `${scope}:${locks.session_id}`;
   const isVisible = hasFocus && app.is_foreground && sheets.stack.length === 0;
 
   useEffect(() => {
-    if (isVisible && lastVisitKey.current !== visitKey) {
-      lastVisitKey.current = visitKey;
+    if (isVisible && lastPromptKeyRef.current !== promptKey) {
+      lastPromptKeyRef.current = promptKey;
       locks.biometrics.unlockScope(scope);
     }
-  }, [isVisible, locks, scope, visitKey]);
+  }, [isVisible, locks, scope, promptKey]);
 }

@@ -22,7 +22,7 @@ export function usePasscodeEntry({hasFocus, onSubmit}) {
     }
   }, [hasFocus]);
 
-  // Digits left behind would shorten the next person's guess.
+  // A partial passcode must not persist into the next lock session.
   useEffect(() => setPartialDigits(''), [locks.session_id]);
 
   async function submitPasscode(passcode) {

@@ -80,7 +80,7 @@ export function usePasscodePrompts() {
     }
   }
 
-  /** Opting in asks for the passcode, since the face may be a borrower's. */
+  /** Enabling requires the passcode, since any enrolled face passes the prompt. */
   async function setBiometricsEnabled(scope, isEnabled) {
     if (!isEnabled) {
       await toasts.reportFailure(locks.biometrics.disableScope(scope));

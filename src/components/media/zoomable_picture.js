@@ -16,29 +16,29 @@ import {AttachmentImage} from './attachment_image';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
-const FITTED = {x: 0, y: 0, scale: 1};
+const IDENTITY_TRANSFORM = {x: 0, y: 0, scale: 1};
 
 /** Fits a picture to its parent. A pinch or a double tap magnifies it. */
 export function ZoomablePicture({attachment}) {
   const [frame, setFrame] = useState({width: 0, height: 0});
-  const placement = useSharedValue(FITTED);
+  const transform = useSharedValue(IDENTITY_TRANSFORM);
   const aspectRatio = attachment.width / attachment.height;
   const width = Math.min(frame.width, frame.height * aspectRatio);
 
-  function setPlacement(x, y, scale) {
+  function setClampedTransform(x, y, scale) {
     'worklet';
     const maxX = Math.max(0, width * scale - frame.width) / 2;
     const maxY = Math.max(0, (width / aspectRatio) * scale - frame.height) / 2;
-    placement.set({x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), scale});
+    transform.set({x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), scale});
   }
 
   function scaleAround(focalX, focalY, newScale) {
     'worklet';
-    const {x, y, scale} = placement.get();
-    const growth = newScale / scale - 1;
-    setPlacement(
-      x + (x + frame.width / 2 - focalX) * growth,
-      y + (y + frame.height / 2 - focalY) * growth,
+    const {x, y, scale} = transform.get();
+    const scaleDelta = newScale / scale - 1;
+    setClampedTransform(
+      x + (x + frame.width / 2 - focalX) * scaleDelta,
+      y + (y + frame.height / 2 - focalY) * scaleDelta,
       newScale,
     );
   }
@@ -47,14 +47,14 @@ export function ZoomablePicture({attachment}) {
     averageTouches: true,
     onUpdate: ({changeX, changeY}) => {
       'worklet';
-      const {x, y, scale} = placement.get();
-      setPlacement(x + changeX, y + changeY, scale);
+      const {x, y, scale} = transform.get();
+      setClampedTransform(x + changeX, y + changeY, scale);
     },
   });
   const pinch = usePinchGesture({
     onUpdate: ({focalX, focalY, scaleChange}) => {
       'worklet';
-      const scale = clamp(placement.get().scale * scaleChange, 1, MAX_SCALE);
+      const scale = clamp(transform.get().scale * scaleChange, 1, MAX_SCALE);
       scaleAround(focalX, focalY, scale);
     },
   });
@@ -63,19 +63,19 @@ export function ZoomablePicture({attachment}) {
     maxDistance: 24,
     onActivate: ({x, y}) => {
       'worklet';
-      scaleAround(x, y, placement.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE);
+      scaleAround(x, y, transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE);
     },
   });
   const gesture = useSimultaneousGestures(pan, pinch, doubleTap);
 
   const animatedStyle = useAnimatedStyle(() => {
-    const {x, y, scale} = placement.get();
+    const {x, y, scale} = transform.get();
     return {transform: [{translateX: x}, {translateY: y}, {scale}]};
   });
 
   function handleLayout({nativeEvent: {layout}}) {
     setFrame({width: layout.width, height: layout.height});
-    placement.set(FITTED);
+    transform.set(IDENTITY_TRANSFORM);
   }
 
   return (

@@ -2,7 +2,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {GRADIENT_ANGLE} from '../../theme/backgrounds/catalog';
 import {useStores} from '../hooks/use_stores';
 
-/** Fills its parent with a background's colour, gradient or veiled photo. */
+/** Fills its parent with a background's colour, gradient or translucent photo. */
 export function BackdropFill({background, children}) {
   const {library, services} = useStores();
   const {baseColor, fill, photoOpacity, photoUri} = background;

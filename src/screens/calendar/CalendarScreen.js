@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
   columns: {flex: 1, flexDirection: 'row'},
   column: {flex: 1},
   sideGrid: {paddingLeft: 6},
-  // Reaches into the list's padding, so that a day is 44 wide on a 320 screen.
+  // Overlaps the list's padding, so that a day is 44 wide on a 320 screen.
   inlineGrid: {marginHorizontal: -10},
 });

@@ -11,20 +11,20 @@ const CREDITS = {
     {
       name: 'Lucide',
       copyright: '© Lucide Icons and Contributors',
-      licence: 'ISC Licence',
+      license: 'ISC Licence',
     },
-    {name: 'Feather', copyright: '© Cole Bemis', licence: 'MIT Licence'},
+    {name: 'Feather', copyright: '© Cole Bemis', license: 'MIT Licence'},
   ],
   'Map data': [
     {
       name: 'Natural Earth',
       copyright: 'Coasts, borders and water',
-      licence: 'Public domain',
+      license: 'Public domain',
     },
     {
       name: 'GeoNames',
       copyright: 'Town names, from geonames.org',
-      licence: 'CC BY 4.0',
+      license: 'CC BY 4.0',
     },
   ],
 };
@@ -33,13 +33,13 @@ export function CreditsScreen() {
   return (
     <Screen header={<ScreenHeader title="Credits" />}>
       <ScrollColumn>
-        {Object.entries(CREDITS).map(([title, works]) => (
+        {Object.entries(CREDITS).map(([title, entries]) => (
           <Section key={title} title={title}>
-            {works.map(({name, copyright, licence}) => (
+            {entries.map(({name, copyright, license}) => (
               <ListRow
                 key={name}
                 label={name}
-                description={`${copyright}\n${licence}`}
+                description={`${copyright}\n${license}`}
               />
             ))}
           </Section>

@@ -18,7 +18,7 @@ function ScreenError({error, resetErrorBoundary}) {
   );
 }
 
-/** Confines a render error or a lazy import's wait to one screen. */
+/** Confines a render error or a pending lazy import to one screen. */
 export function ScreenBoundary({children}) {
   return (
     <ErrorBoundary FallbackComponent={ScreenError}>

@@ -1,7 +1,7 @@
 const PHOTO_ID_PREFIX = 'photo:';
 
-// `fill` is the veil. At these opacities a pure black or white area of the
-// photo still keeps 4.5:1 against every text colour.
+// The photo is blended over `fill`. At these opacities a pure black or white
+// area still keeps 4.5:1 against every text colour.
 export const PHOTO_BACKGROUND = {
   name: 'Photo',
   light: {fill: ['#FFFFFF'], photoOpacity: 0.2, ink: '#14181A'},

@@ -22,7 +22,7 @@ export const ICON_SECTIONS = Object.entries(ICON_ROWS_BY_GROUP).map(
     choices: rows.map(([id, name, keywords]) => ({
       id,
       name,
-      // Each list adds weaker evidence of a match to the one before it.
+      // Each list extends the previous one with words of a lower rank.
       wordsByRank: [
         name,
         `${name} ${id} ${keywords}`,

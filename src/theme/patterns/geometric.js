@@ -3,7 +3,7 @@ import {
   createFill,
   createStroke,
   createTile,
-  placeMotif,
+  transformMotif,
 } from './shapes';
 
 export const GINGHAM = createTile(32, 32, [
@@ -45,8 +45,8 @@ const RAINBOW = [
 ];
 
 export const RAINBOWS = createTile(80, 64, [
-  placeMotif(RAINBOW, 20, 16),
-  placeMotif(RAINBOW, 60, 48),
+  transformMotif(RAINBOW, 20, 16),
+  transformMotif(RAINBOW, 60, 48),
 ]);
 
 export const FIBERS = createTile(72, 72, [

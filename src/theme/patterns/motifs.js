@@ -3,7 +3,7 @@ import {
   createFill,
   createStroke,
   createTile,
-  placeMotif,
+  transformMotif,
 } from './shapes';
 
 const LEAF_PATH = 'M0 0C-6-4-5-11 0-15C5-11 6-4 0 0z';
@@ -16,19 +16,19 @@ const SPRIG = [
 const LEAF = [createFill(LEAF_PATH, 1)];
 
 export const LEAVES = createTile(88, 88, [
-  placeMotif(SPRIG, 22, 22, 30),
-  placeMotif(SPRIG, 66, 66, -40),
-  placeMotif(LEAF, 60, 18, 110, 0.9),
-  placeMotif(LEAF, 26, 62, -130, 0.9),
+  transformMotif(SPRIG, 22, 22, 30),
+  transformMotif(SPRIG, 66, 66, -40),
+  transformMotif(LEAF, 60, 18, 110, 0.9),
+  transformMotif(LEAF, 26, 62, -130, 0.9),
 ]);
 
 const HEART_PATH = 'M0 8C-14-1-6-12 0-4.5C6-12 14-1 0 8z';
 
 export const HEARTS = createTile(64, 64, [
-  placeMotif([createFill(HEART_PATH)], 16, 16, -14),
-  placeMotif([createFill(HEART_PATH)], 48, 48, 14),
-  placeMotif([createFill(HEART_PATH, 1)], 48, 15, 18, 0.5),
-  placeMotif([createFill(HEART_PATH, 1)], 16, 47, -18, 0.5),
+  transformMotif([createFill(HEART_PATH)], 16, 16, -14),
+  transformMotif([createFill(HEART_PATH)], 48, 48, 14),
+  transformMotif([createFill(HEART_PATH, 1)], 48, 15, 18, 0.5),
+  transformMotif([createFill(HEART_PATH, 1)], 16, 47, -18, 0.5),
 ]);
 
 const CLOUD = [
@@ -38,9 +38,9 @@ const CLOUD = [
 ];
 
 export const CLOUDS = createTile(104, 88, [
-  placeMotif(CLOUD, 28, 22),
-  placeMotif(CLOUD, 78, 62, 0, 0.8),
-  placeMotif(CLOUD, 24, 70, 0, 0.45),
+  transformMotif(CLOUD, 28, 22),
+  transformMotif(CLOUD, 78, 62, 0, 0.8),
+  transformMotif(CLOUD, 24, 70, 0, 0.45),
 ]);
 
 const DAISY = [
@@ -53,10 +53,10 @@ const DAISY = [
 ];
 
 export const DAISIES = createTile(72, 72, [
-  placeMotif(DAISY, 17, 17),
-  placeMotif(DAISY, 53, 53, 30),
-  placeMotif(DAISY, 55, 16, 15, 0.45),
-  placeMotif(DAISY, 16, 54, 50, 0.45),
+  transformMotif(DAISY, 17, 17),
+  transformMotif(DAISY, 53, 53, 30),
+  transformMotif(DAISY, 55, 16, 15, 0.45),
+  transformMotif(DAISY, 16, 54, 50, 0.45),
 ]);
 
 const LEMON = [
@@ -67,8 +67,8 @@ const LEMON = [
 ];
 
 export const LEMONS = createTile(88, 88, [
-  placeMotif(LEMON, 21, 23, -25),
-  placeMotif(LEMON, 66, 66, -130),
+  transformMotif(LEMON, 21, 23, -25),
+  transformMotif(LEMON, 66, 66, -130),
   createDot(64, 20, 1.8, 1),
   createDot(22, 66, 1.8, 1),
 ]);
@@ -82,28 +82,28 @@ const PAW = [
 ];
 
 export const PAWS = createTile(72, 72, [
-  placeMotif(PAW, 18, 18, -20),
-  placeMotif(PAW, 54, 52, 25),
+  transformMotif(PAW, 18, 18, -20),
+  transformMotif(PAW, 54, 52, 25),
 ]);
 
 const RAINDROP_PATH =
   'M0-7C2-3 4.5-1 4.5 2.5a4.5 4.5 0 0 1-9 0C-4.5-1-2-3 0-7z';
 
 export const RAINDROPS = createTile(40, 56, [
-  placeMotif([createFill(RAINDROP_PATH)], 10, 14, 12),
-  placeMotif([createFill(RAINDROP_PATH, 1)], 30, 42, 12, 0.8),
+  transformMotif([createFill(RAINDROP_PATH)], 10, 14, 12),
+  transformMotif([createFill(RAINDROP_PATH, 1)], 30, 42, 12, 0.8),
 ]);
 
 const SPARKLE = [createFill('M0-7Q1-1 7 0Q1 1 0 7Q-1 1-7 0Q-1-1 0-7z')];
 const CRESCENT = [createFill('M2-9a9 9 0 1 0 7 12a8 8 0 0 1-7-12z', 1)];
 
 export const STARS = createTile(112, 112, [
-  placeMotif(CRESCENT, 52, 17),
-  placeMotif(SPARKLE, 14, 16),
-  placeMotif(SPARKLE, 92, 44, 0, 0.8),
-  placeMotif(SPARKLE, 22, 56, 0, 0.6),
-  placeMotif(SPARKLE, 58, 76, 0, 1.1),
-  placeMotif(SPARKLE, 100, 98, 0, 0.6),
+  transformMotif(CRESCENT, 52, 17),
+  transformMotif(SPARKLE, 14, 16),
+  transformMotif(SPARKLE, 92, 44, 0, 0.8),
+  transformMotif(SPARKLE, 22, 56, 0, 0.6),
+  transformMotif(SPARKLE, 58, 76, 0, 1.1),
+  transformMotif(SPARKLE, 100, 98, 0, 0.6),
   createDot(88, 12, 1.4),
   createDot(56, 48, 1.5),
   createDot(10, 84, 1.3),
@@ -115,8 +115,8 @@ export const STARS = createTile(112, 112, [
 const PINE_PATH = 'M0-15l7 10H4l6 9H6l6 9H1.5v4h-3v-4H-12l6-9h-4l6-9h-3z';
 
 export const PINES = createTile(64, 80, [
-  placeMotif([createFill(PINE_PATH)], 16, 20),
-  placeMotif([createFill(PINE_PATH, 1)], 48, 58, 0, 0.75),
+  transformMotif([createFill(PINE_PATH)], 16, 20),
+  transformMotif([createFill(PINE_PATH, 1)], 48, 58, 0, 0.75),
 ]);
 
 const COFFEE_BEAN = [
@@ -124,8 +124,8 @@ const COFFEE_BEAN = [
 ];
 
 export const COFFEE_BEANS = createTile(64, 64, [
-  placeMotif(COFFEE_BEAN, 15, 15, 35),
-  placeMotif(COFFEE_BEAN, 47, 47, -50),
+  transformMotif(COFFEE_BEAN, 15, 15, 35),
+  transformMotif(COFFEE_BEAN, 47, 47, -50),
   createDot(48, 14, 1.5),
   createDot(16, 48, 1.5),
 ]);

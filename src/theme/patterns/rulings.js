@@ -1,4 +1,4 @@
-// Tiles that are one line of text high, with a rule or row of marks at the foot.
+// Tiles that are one line of text high, with a rule or marks at the bottom.
 import {createDot, createFill, createStroke, createTile} from './shapes';
 
 const UNALIGNED_CELL_SIZE = 18;

@@ -20,7 +20,7 @@ export function createDot(x, y, radius, mark = 0) {
 }
 
 /** Positions a copy of `motif`, a list of shapes drawn around the origin. */
-export function placeMotif(motif, x, y, degrees = 0, scale = 1) {
+export function transformMotif(motif, x, y, degrees = 0, scale = 1) {
   const transform = `translate(${x} ${y}) rotate(${degrees}) scale(${scale})`;
   return motif.map(shape => ({...shape, transform}));
 }

@@ -37,7 +37,7 @@ describe.each(FONTS)('$name', ({id, filePrefix}) => {
     });
   });
 
-  test('ships with its licence', () => {
+  test('ships with its license', () => {
     const licencePath = path.join(
       FONT_DIRECTORY,
       'licences',

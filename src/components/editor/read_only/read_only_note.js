@@ -3,7 +3,7 @@ import {useStores} from '../../hooks/use_stores';
 import {usePictureActions} from '../use_picture_actions';
 import {NoteReader} from './note_reader';
 
-/** A tick goes through the hidden page, so that it joins the undo history. */
+/** The hidden editor page toggles items, so that they enter the undo history. */
 export const ReadOnlyNote = observer(function ReadOnlyNote({
   session,
   noteStyle,

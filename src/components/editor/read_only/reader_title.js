@@ -6,7 +6,9 @@ export function ReaderTitle({title, onHeightChange}) {
   const {metrics, noteStyle} = useReader();
   return (
     <View onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
-      <View style={[styles.band, {backgroundColor: metrics.maskColor}]} />
+      <View
+        style={[styles.patternMask, {backgroundColor: metrics.maskColor}]}
+      />
       <Text
         selectable
         role="heading"
@@ -26,6 +28,12 @@ export function ReaderTitle({title, onHeightChange}) {
 }
 
 const styles = StyleSheet.create({
-  band: {position: 'absolute', top: 0, bottom: 0, left: '-50%', right: '-50%'},
+  patternMask: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '-50%',
+    right: '-50%',
+  },
   text: {paddingVertical: 4},
 });

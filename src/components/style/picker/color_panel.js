@@ -31,10 +31,10 @@ export const ColorPanel = observer(function ColorPanel({
   const {settings} = useStores();
   const chosenColorRef = useRef(null);
   const columnCount = getSwatchColumnCount(width);
-  // The spectrum is slow to render, so it follows the swatches' frame.
+  // The spectrum is slow to render, so it mounts in a deferred render.
   const spectrumColor = useDeferredValue(itemStyle.color, null);
 
-  // Only the final colour becomes a recent one, not each one tried on the way.
+  // Only the final colour becomes a recent one, not each intermediate one.
   useEffect(
     () =>
       function storeRecentColor() {
