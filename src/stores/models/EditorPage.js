@@ -104,6 +104,7 @@ export const EditorPage = BaseModel.named('EditorPage')
 
       disconnect() {
         self.is_ready = false;
+        self.closing = null;
         self.state = INITIAL_PAGE_STATE;
         self.sent_font_ids = [];
       },
@@ -119,12 +120,14 @@ export const EditorPage = BaseModel.named('EditorPage')
 
       /** Empties the page. Edits that are still in transit go to `session`. */
       closeSession(session) {
-        self.closing = {
-          session,
-          sessionId: self.session_id,
-          revision: self.revision,
-        };
-        post('flush');
+        if (self.is_ready) {
+          self.closing = {
+            session,
+            sessionId: self.session_id,
+            revision: self.revision,
+          };
+          post('flush');
+        }
         self.showSession();
       },
 

@@ -242,6 +242,15 @@ describe('an edit that is still crossing the bridge', () => {
     expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
   });
 
+  test('is no longer awaited once the page is unmounted', async () => {
+    const context = await startEditor();
+    const {editor} = context;
+    await typeUndelivered(context, 'Pay rent');
+    await editor.close();
+    editor.page.setHost(null);
+    expect(editor.page.closing).toBeNull();
+  });
+
   test('does not change a note that the page has loaded again', async () => {
     const context = await startEditor();
     const {editor, noteId, readNote} = context;
