@@ -15,16 +15,18 @@ function createNoteCommands({folders, notes: noteStore, sheets, toasts}) {
   return {
     /** Asks for a folder. Resolves to its id if the notes were moved. */
     async moveNotes(notes) {
-      const source = folders.getFolder(notes[0].folderId);
+      const sourceId = notes[0].folderId;
+      // An empty draft can be in Quick Memos before that folder exists.
+      const source = folders.getFolder(sourceId);
       const folderId = await sheets.open(FolderPickerSheet, {
         title: 'Move to',
-        selectedFolderId: source.id,
+        selectedFolderId: sourceId,
       });
-      if (!folderId || folderId === source.id) {
+      if (!folderId || folderId === sourceId) {
         return null;
       }
       const isConfirmed =
-        !source.hasPasscode ||
+        !source?.hasPasscode ||
         (await sheets.open(ConfirmSheet, {
           title: 'Move out of a locked folder?',
           message: `The passcode of “${source.name}” will no longer protect what you move.`,
