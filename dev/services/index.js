@@ -8,15 +8,14 @@ import {createStyleServices} from './style';
 import {createTransferServices} from './transfer';
 
 export function createPreviewServices() {
-  const platform = createPlatformServices();
   return {
-    ...platform,
-    ...createBackupServices(platform),
-    ...createCalendarServices(platform),
-    ...createEditorServices(platform),
-    ...createLockServices(platform),
-    ...createMediaServices(platform),
-    ...createStyleServices(platform),
-    ...createTransferServices(platform),
+    ...createPlatformServices(),
+    ...createBackupServices(),
+    ...createCalendarServices(),
+    ...createEditorServices(),
+    ...createLockServices(),
+    ...createMediaServices(),
+    ...createStyleServices(),
+    ...createTransferServices(),
   };
 }

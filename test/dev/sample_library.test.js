@@ -1,6 +1,7 @@
 import {addSampleLibrary} from '../../dev/samples/sample_library';
 import {cleanHtml} from '../../src/rules/html/clean_html';
 import {NOTE_TYPE_LABELS} from '../../src/rules/note_types';
+import {setClock} from '../support/clock';
 import {openTestDatabase} from '../support/test_database';
 
 const NOTE_COUNT = 301;
@@ -13,6 +14,8 @@ async function generateNotes(seed) {
      JOIN note_bodies ON noteId = id ORDER BY id`,
   );
 }
+
+beforeEach(() => setClock('2027-01-08T12:00'));
 
 test('the library has exactly noteCount notes', async () => {
   expect(await generateNotes(1)).toHaveLength(NOTE_COUNT);

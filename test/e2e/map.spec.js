@@ -1,4 +1,4 @@
-import {buildPinnedNote} from '../support/picture_notes';
+import {buildPinnedNote} from '../support/records';
 import {openFolderWithNotes, openNote} from './support/editor';
 import {expect, getButton, openApp, test} from './support/fixtures';
 import {

@@ -1,7 +1,5 @@
 import xor from 'lodash/xor';
-import {destroy} from 'mobx-state-tree';
-import {createRootStore} from '../../src/stores/RootStore';
-import {createTestServices} from '../support/services';
+import {withStore} from '../support/with_store';
 
 // Each query selects the rows that violate one invariant.
 const VIOLATION_QUERIES = {
@@ -18,17 +16,6 @@ const VIOLATION_QUERIES = {
   staleIndexRows:
     'SELECT rowid FROM text_index EXCEPT SELECT searchId FROM notes',
 };
-
-export async function withStore(directory, task) {
-  const store = createRootStore(createTestServices(directory));
-  await store.start();
-  try {
-    return await task(store);
-  } finally {
-    await store.library.close();
-    destroy(store);
-  }
-}
 
 export async function readNoteStates(db) {
   const rows = await db.query(

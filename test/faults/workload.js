@@ -6,6 +6,8 @@ import {moveNotes} from '../../src/db/note_positions';
 import {updateNote} from '../../src/db/note_updates';
 import {setTodoDone} from '../../src/db/todos';
 import {createId} from '../../src/utils/ids';
+import {buildAttachment, buildImageHtml} from '../support/records';
+import {addFile, addFolder} from '../support/seeding';
 import {readNoteStates, withStore} from './library_state';
 
 export {inspectLibrary} from './library_state';
@@ -18,7 +20,7 @@ const createWord = () => `w${createId().replaceAll('-', '')}`;
 
 /** Each returns the note's expected `changes` and the function that applies them. */
 const OPERATIONS = {
-  create(store) {
+  createTodo(store) {
     const changes = {
       id: createId(),
       folderId: store.folders.active[0].id,
@@ -28,61 +30,49 @@ const OPERATIONS = {
     };
     return {
       changes,
-      apply: () =>
+      applyChanges: () =>
         store.notes.createNote({...changes, type: 'todo', tags: ['tag']}),
     };
   },
-  save({db}, note) {
+  saveText({db}, note) {
     const changes = {
       title: createWord(),
       bodyHtml: `${note.bodyHtml}<p>${createWord()}</p>`,
     };
-    return {changes, apply: () => updateNote(db, note.id, changes)};
+    return {changes, applyChanges: () => updateNote(db, note.id, changes)};
   },
-  move({db, folders}, note) {
+  moveNote({db, folders}, note) {
     const folderId = folders.active.find(({id}) => id !== note.folderId).id;
     return {
       changes: {folderId},
-      apply: () => moveNotes(db, [note.id], folderId),
+      applyChanges: () => moveNotes(db, [note.id], folderId),
     };
   },
   toggleDone({db}, note) {
     return {
       changes: {done: !note.done},
-      apply: () => setTodoDone(db, note.id, !note.done),
+      applyChanges: () => setTodoDone(db, note.id, !note.done),
     };
   },
-  attach({db, library, services}, note) {
+  attachPhoto(store, note) {
     const id = createId();
-    const bodyHtml = `${note.bodyHtml}<img data-attachment-id="${id}">`;
-    async function apply() {
-      const fileUri = await library.allocateFileUri('jpg');
-      await services.files.writeBytes(
-        library.getFilePath(fileUri),
-        Buffer.alloc(4096),
-      );
-      const attachment = {
-        id,
-        kind: 'photo',
-        fileUri,
-        thumbnailUri: fileUri,
-        width: 1,
-        height: 1,
-      };
-      await updateNote(db, note.id, {bodyHtml, newAttachments: [attachment]});
+    const bodyHtml = note.bodyHtml + buildImageHtml(id);
+    async function applyChanges() {
+      const fileUri = await addFile(store, Buffer.alloc(4096));
+      const attachment = buildAttachment(id, {fileUri, thumbnailUri: fileUri});
+      await updateNote(store.db, note.id, {
+        bodyHtml,
+        newAttachments: [attachment],
+      });
     }
-    return {changes: {bodyHtml}, apply};
+    return {changes: {bodyHtml}, applyChanges};
   },
 };
 
 export function runWorkload(directory, seed) {
   return withStore(directory, async store => {
     while (store.folders.active.length < 2) {
-      await store.folders.createFolder({
-        name: 'Work',
-        color: '#2F6BD0',
-        icon: 'folder',
-      });
+      await addFolder(store);
     }
     const notes = await readNoteStates(store.db);
     const stepArbitrary = fc.tuple(
@@ -95,13 +85,12 @@ export function runWorkload(directory, seed) {
     })) {
       const noteIds = Object.keys(notes);
       const note = notes[noteIds[noteNumber % noteIds.length]];
-      const {changes, apply} = (note ? operation : OPERATIONS.create)(
-        store,
-        note,
-      );
+      const {changes, applyChanges} = (
+        note ? operation : OPERATIONS.createTodo
+      )(store, note);
       const expectedNote = {...note, ...changes};
       writeSync(STDOUT, `${JSON.stringify(expectedNote)}\n`);
-      await apply();
+      await applyChanges();
       writeSync(STDOUT, 'ack\n');
       notes[expectedNote.id] = expectedNote;
     }

@@ -6,7 +6,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {AppState, Linking, NativeModules} from 'react-native';
 import {WebView} from 'react-native-webview';
 import {VIEW_LABELS} from '../../src/rules/folders';
-import {toWallDate} from '../../src/rules/wall_clock';
+import {addWallDays, toWallDate} from '../../src/rules/wall_clock';
 import {
   emitSystemEvent,
   launchApp,
@@ -22,7 +22,7 @@ import {
   pressText,
 } from './support/user_actions';
 
-const TODO = {
+const TODO_NOTE = {
   type: 'todo',
   title: 'Send invoice',
   dueAt: toWallDate(Date.now()),
@@ -79,25 +79,25 @@ describe('folders', () => {
   test.each(Object.keys(VIEW_LABELS))(
     'the %s view shows a note',
     async view => {
-      await launchAppWithFolder([TODO], {view, themeId: 'sunset'});
+      await launchAppWithFolder([TODO_NOTE], {view, themeId: 'sunset'});
       await pressButton(/^Work, /);
-      await expectText(TODO.title);
+      await expectText(TODO_NOTE.title);
     },
   );
 
   test('a passcode unlocks a folder until the app is in the background', async () => {
-    const {store, folderId} = await launchAppWithFolder([TODO]);
+    const {store, folderId} = await launchAppWithFolder([TODO_NOTE]);
     await store.locks.setPasscode(folderId, '1234');
     await pressButton(/^Work, /);
     for (const digit of '1234') {
       await pressButton(digit);
     }
-    await expectText(TODO.title);
+    await expectText(TODO_NOTE.title);
 
     await emitSystemEvent(AppState, 'change', 'background');
     await emitSystemEvent(AppState, 'change', 'active');
     expect(
-      screen.queryByText(TODO.title, {includeHiddenElements: true}),
+      screen.queryByText(TODO_NOTE.title, {includeHiddenElements: true}),
     ).toBeNull();
   });
 });
@@ -115,10 +115,14 @@ test('the editor page is preloaded from a file, behind Home', async () => {
 describe('a note', () => {
   beforeEach(async () => {
     await launchAppWithFolder([
-      {...TODO, themeId: 'journal', bodyHtml: '<p>Ring +44 20 7946 0958</p>'},
+      {
+        ...TODO_NOTE,
+        themeId: 'journal',
+        bodyHtml: '<p>Ring +44 20 7946 0958</p>',
+      },
     ]);
     await pressButton(/^Work, /);
-    await pressText(TODO.title);
+    await pressText(TODO_NOTE.title);
     await expectLabel('Undo');
   });
 
@@ -134,7 +138,7 @@ describe('a note', () => {
     await chooseMenuAction('More', 'Print');
     await waitFor(() =>
       expect(NativeModules.RNPrint.print).toHaveBeenCalledWith(
-        expect.objectContaining({jobName: TODO.title}),
+        expect.objectContaining({jobName: TODO_NOTE.title}),
       ),
     );
   });
@@ -153,20 +157,24 @@ describe('a note', () => {
 
 describe('tabs', () => {
   test('Calendar lists what is due today', async () => {
-    await launchAppWithFolder([TODO]);
+    // The second note is the one listed if midnight passes during the run.
+    await launchAppWithFolder([
+      TODO_NOTE,
+      {...TODO_NOTE, dueAt: addWallDays(TODO_NOTE.dueAt, 1)},
+    ]);
     await pressLabel('Calendar');
-    await expectText(TODO.title);
+    await expectText(TODO_NOTE.title);
   });
 
   test('Search finds a note', async () => {
-    await launchAppWithFolder([TODO]);
+    await launchAppWithFolder([TODO_NOTE]);
     await pressLabel('Search');
     await enterText('Search notes', 'invo');
-    await expectText(TODO.title);
+    await expectText(TODO_NOTE.title);
   });
 
   test('Settings exports an archive', async () => {
-    await launchAppWithFolder([TODO]);
+    await launchAppWithFolder([TODO_NOTE]);
     await pressLabel('Settings');
     await pressText('Backup and Restore');
     await pressText('Export archive');

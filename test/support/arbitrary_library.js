@@ -6,7 +6,8 @@ import {cleanHtml} from '../../src/rules/html/clean_html';
 import {NOTE_TYPE_LABELS} from '../../src/rules/note_types';
 import {REPEAT_LABELS} from '../../src/rules/repeats';
 import {buildPhotoThemeId} from '../../src/theme/backgrounds/photo';
-import {addFile, addFolder, createPhoto} from './backup';
+import {buildImageHtml} from './records';
+import {addFile, addFolder, createPhoto} from './seeding';
 
 const BLOCKS = [
   '<h1 style="text-align: center;">見出し</h1>',
@@ -18,8 +19,8 @@ const BLOCKS = [
   '<table><tbody><tr><td><p>cell</p></td></tr></tbody></table>',
 ];
 
-const keyOf = labels => fc.constantFrom(...Object.keys(labels));
-const text = (maxLength, minLength = 0) =>
+const createKeyArbitrary = labels => fc.constantFrom(...Object.keys(labels));
+const createTextArbitrary = (maxLength, minLength = 0) =>
   fc.string({unit: 'grapheme', minLength, maxLength});
 
 const timestamp = fc.integer({min: 1e12, max: 2e12});
@@ -47,23 +48,23 @@ const attachment = fc.record({
   mapZoom: coordinate,
   pinLat: coordinate,
   pinLng: coordinate,
-  pinLabel: fc.option(text(20)),
+  pinLabel: fc.option(createTextArbitrary(20)),
   strokesJson: fc.option(fc.json()),
 });
 
 const note = fc.record({
-  type: keyOf(NOTE_TYPE_LABELS),
-  title: text(120),
+  type: createKeyArbitrary(NOTE_TYPE_LABELS),
+  title: createTextArbitrary(120),
   bodyHtml,
   color: fc.option(color),
   icon: fc.option(icon),
   font,
   fontSize: fc.option(fc.integer({min: 10, max: 36})),
   theme: fc.oneof(fc.constantFrom(null, 'journal'), bytes),
-  tags: fc.array(text(10), {maxLength: 3}),
+  tags: fc.array(createTextArbitrary(10), {maxLength: 3}),
   priority: fc.nat(3),
   dueAt: fc.option(fc.oneof(wallDate, wallDateTime)),
-  repeat: keyOf(REPEAT_LABELS),
+  repeat: createKeyArbitrary(REPEAT_LABELS),
   repeatDay: fc.option(fc.integer({min: 1, max: 31})),
   nextNoteId: fc.option(fc.uuid()),
   alarmAt: fc.option(wallDateTime),
@@ -76,8 +77,8 @@ const note = fc.record({
   diary: fc.option(
     fc.record({
       date: wallDate,
-      mood: fc.option(keyOf(MOOD_LABELS)),
-      weather: fc.option(keyOf(WEATHER_LABELS)),
+      mood: fc.option(createKeyArbitrary(MOOD_LABELS)),
+      weather: fc.option(createKeyArbitrary(WEATHER_LABELS)),
     }),
   ),
   anniversary: fc.option(
@@ -90,20 +91,20 @@ const note = fc.record({
     }),
   ),
   versions: fc.array(
-    fc.record({createdAt: timestamp, title: text(20), bodyHtml}),
+    fc.record({createdAt: timestamp, title: createTextArbitrary(20), bodyHtml}),
     {maxLength: 3},
   ),
   pictures: fc.array(attachment, {maxLength: 2}),
 });
 
 const folder = fc.record({
-  name: text(40, 1),
+  name: createTextArbitrary(40, 1),
   color,
   icon,
   font,
   theme: fc.oneof(fc.constantFrom(null, 'dawn'), bytes),
-  view: keyOf(VIEW_LABELS),
-  sort: fc.option(keyOf(SORT_LABELS)),
+  view: createKeyArbitrary(VIEW_LABELS),
+  sort: fc.option(createKeyArbitrary(SORT_LABELS)),
   sortReversed: fc.boolean(),
   isTrashed: fc.boolean(),
   notes: fc.array(note, {maxLength: 5}),
@@ -127,7 +128,7 @@ async function storeNote(store, folderId, {theme, pictures, ...fields}) {
   };
   for (const picture of pictures) {
     const photo = {...(await createPhoto(store, picture.bytes)), ...picture};
-    const imageHtml = `<img data-attachment-id="${photo.id}">`;
+    const imageHtml = buildImageHtml(photo.id);
     record.attachments.push(photo);
     if (picture.isInBody) {
       record.bodyHtml += imageHtml;

@@ -3,6 +3,7 @@ import JSZip from 'jszip';
 import omit from 'lodash/omit';
 import {findFolderCopy} from '../../src/backup/recover_folder';
 import {APP_SCOPE} from '../../src/db/gate';
+import {addFolder, addPhotoNote} from './seeding';
 import {startStore} from './test_store';
 
 export const PASSWORD = 'correct horse';
@@ -18,45 +19,6 @@ const LIBRARY_TABLES = [
   'attachments',
   'tags',
 ];
-
-export function addFolder(store, fields) {
-  return store.folders.createFolder({
-    name: 'Work',
-    color: '#2F6BD0',
-    icon: 'folder',
-    ...fields,
-  });
-}
-
-export async function addFile(store, bytes) {
-  const fileUri = await store.library.allocateFileUri('jpg');
-  await store.services.files.writeBytes(
-    store.library.getFilePath(fileUri),
-    bytes,
-  );
-  return fileUri;
-}
-
-export async function createPhoto(store, bytes = Buffer.from('photo')) {
-  return {
-    id: crypto.randomUUID(),
-    kind: 'photo',
-    fileUri: await addFile(store, bytes),
-    thumbnailUri: await addFile(store, bytes.subarray(0, 3)),
-    width: 4,
-    height: 3,
-  };
-}
-
-export async function addPhotoNote(store, fields, bytes) {
-  const photo = await createPhoto(store, bytes);
-  const noteId = await store.notes.createNote({
-    bodyHtml: `<img data-attachment-id="${photo.id}">`,
-    attachments: [photo],
-    ...fields,
-  });
-  return {noteId, photo};
-}
 
 /** Starts a store with the folder "Work", which has a photo note "Trip". */
 export async function startStoreWithPhoto(serviceOverrides) {

@@ -25,16 +25,16 @@ export function typeText(editor, text) {
   const {view} = editor;
   for (const character of text) {
     const {from, to} = view.state.selection;
-    const insert = () =>
+    const createInsertion = () =>
       view.state.tr.insertText(character).setMeta('uiEvent', 'input');
     if (character === '\n') {
       pressKey(editor, 'Enter');
     } else if (
       !view.someProp('handleTextInput', handle =>
-        handle(view, from, to, character, insert),
+        handle(view, from, to, character, createInsertion),
       )
     ) {
-      view.dispatch(insert());
+      view.dispatch(createInsertion());
     }
   }
 }
@@ -42,8 +42,6 @@ export function typeText(editor, text) {
 export function buildPicture(id) {
   return {id, url: `file:///${id}.jpg`, width: 4, height: 3, label: 'Photo'};
 }
-
-export const buildPictureHtml = id => `<img data-attachment-id="${id}">`;
 
 /** A line that starts with "✓" is a checked item. */
 export function buildListHtml(...lines) {
@@ -54,7 +52,7 @@ export function buildListHtml(...lines) {
   return `<ul data-type="taskList">${items.join('')}</ul>`;
 }
 
-/** Plays the app's part: it knows only what the page's messages tell it. */
+/** The app's side of the bridge: its state comes only from the page's messages. */
 class PageDriver {
   notices = [];
   #page = createNotePage((type, fields) => this.#receiveMessage(type, fields));

@@ -35,7 +35,7 @@ export async function startEditor() {
     ...context,
     editor: store.editor,
     pageEditor,
-    type: text => typeText(pageEditor, text),
+    typeInPage: text => typeText(pageEditor, text),
     readNote: (id = noteId) => getNote(store.db, id),
   };
 }

@@ -12,3 +12,8 @@ export function failAllWrites(db) {
     .mockRejectedValue(createDiskFullError());
   return () => batch.mockRestore();
 }
+
+/** Makes every `writeBytes` of a files service fail as it does on a full disk. */
+export function failFileWrites(files) {
+  jest.spyOn(files, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
+}

@@ -1,5 +1,5 @@
 import {getNote} from '../../src/db/note_records';
-import {addCleanup} from './cleanup';
+import {addFolder} from './seeding';
 import {startStore} from './test_store';
 
 export const PASSCODE = '1234';
@@ -8,11 +8,7 @@ export const WRONG_PASSCODE = '1111';
 /** Starts a store with a folder that has one note, titled "Secret". */
 export async function startStoreWithNote() {
   const store = await startStore();
-  const folderId = await store.folders.createFolder({
-    name: 'Diary',
-    color: '#7C3663',
-    icon: 'folder',
-  });
+  const folderId = await addFolder(store, {name: 'Diary'});
   const noteId = await store.notes.createNote({folderId, title: 'Secret'});
   const isNoteReadable = async () => (await getNote(store.db, noteId)) !== null;
   return {store, locks: store.locks, folderId, noteId, isNoteReadable};
@@ -36,15 +32,7 @@ export async function failAttempts(store, scope, attemptCount) {
   }
 }
 
-export function leaveAndReturn(store) {
+export function suspendAndResumeApp(store) {
   store.app.setForeground(false);
   store.app.setForeground(true);
-}
-
-/** Replaces both clocks and the timers until the test ends. */
-export function installFakeClock() {
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-  addCleanup(() => jest.useRealTimers());
 }

@@ -3,10 +3,10 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {when} from 'mobx';
 import {injectFaults} from '../../dev/services/transfer/backend_faults';
+import {createCredentials} from '../server/support/credentials.mjs';
 import {openStandInAccount} from '../server/support/stand_in_account.mjs';
+import {addFolderWithNotes} from './seeding';
 import {startStore} from './test_store';
-
-export const PASSWORD = 'long enough';
 
 const server = {};
 
@@ -45,10 +45,7 @@ export function waitUntilIdle({online: {inbox, outbox}}) {
 }
 
 export async function signUp(store) {
-  await store.online.account.signUp({
-    handle: randomUUID().slice(0, 13),
-    password: PASSWORD,
-  });
+  await store.online.account.signUp(createCredentials());
   await waitUntilIdle(store);
 }
 
@@ -60,20 +57,6 @@ export async function startSignedInStore(serviceOverrides) {
   });
   await signUp(store);
   return store;
-}
-
-/** Creates a folder of notes, and returns `{folderId, noteIds}`. */
-export async function addFolder(store, notes = []) {
-  const folderId = await store.folders.createFolder({
-    name: 'Work',
-    color: '#2F6BD0',
-    icon: 'folder',
-  });
-  const noteIds = [];
-  for (const fields of notes) {
-    noteIds.push(await store.notes.createNote({folderId, ...fields}));
-  }
-  return {folderId, noteIds};
 }
 
 export async function sendNote(store, noteId, handle) {
@@ -99,7 +82,7 @@ export async function connectStandIn(
 }
 
 export async function addPickedFolder(store, notes) {
-  const folder = await addFolder(store, notes);
+  const folder = await addFolderWithNotes(store, notes);
   await store.online.sync.setFolderPicked(folder.folderId, true);
   return folder;
 }
@@ -109,28 +92,4 @@ export async function listLinkStates(store) {
     'SELECT state FROM sync_links ORDER BY serial',
   );
   return links.map(link => link.state);
-}
-
-/** Returns an attachment whose two files are PNGs of `byteCount` bytes each. */
-export async function writePicture(store, byteCount = 100) {
-  const bytes = Buffer.alloc(byteCount, randomUUID());
-  bytes.write('89504e470d0a1a0a00', 'hex');
-  const fileUri = await store.library.allocateFileUri('png');
-  const thumbnailUri = await store.library.allocateFileUri('png');
-  for (const uri of [fileUri, thumbnailUri]) {
-    await store.services.files.writeBytes(
-      store.library.getFilePath(uri),
-      bytes,
-    );
-  }
-  const id = randomUUID();
-  const attachment = {
-    id,
-    kind: 'photo',
-    fileUri,
-    thumbnailUri,
-    width: 4,
-    height: 3,
-  };
-  return {attachment, bytes, html: `<img data-attachment-id="${id}">`};
 }

@@ -1,11 +1,7 @@
 import {toWallDateTime} from '../../src/rules/wall_clock';
+import {setClock} from './clock';
 import {createTestFolder} from './test_database';
 import {startStore} from './test_store';
-import {setClock} from './time_zones';
-
-export function buildAnniversary(fields) {
-  return {isLunar: false, isLeapMonth: false, remindDaysBefore: 0, ...fields};
-}
 
 /** Starts the stores at the wall-clock time `now`, with one folder. */
 export async function startStoreAt(now) {

@@ -1,15 +1,11 @@
 import {openDatabase} from '../../src/db/database';
 import {createFolder} from '../../src/db/folders';
 import {addCleanup, createTemporaryDirectory} from './cleanup';
+import {FOLDER_FIELDS} from './records';
 import {createNodeDatabase} from './services/node_database';
 
 export function createTestFolder(db, fields) {
-  return createFolder(db, {
-    name: 'Work',
-    color: '#2F6BD0',
-    icon: 'folder',
-    ...fields,
-  });
+  return createFolder(db, {...FOLDER_FIELDS, ...fields});
 }
 
 /** Opens an on-disk database that has one folder. */

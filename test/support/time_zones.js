@@ -1,6 +1,5 @@
 // Changing the zone needs this in the test file's first comment:
 // @jest-environment ./test/support/time_zone_environment.js
-import {parseWallClock} from '../../src/rules/wall_clock';
 
 // Minutes behind UTC on 1 January 2027. Santiago's daylight saving skips
 // midnight, and Lord Howe's is half an hour.
@@ -16,20 +15,10 @@ const JANUARY_OFFSETS = {
 
 export const TIME_ZONES = Object.keys(JANUARY_OFFSETS);
 
-afterEach(() => jest.useRealTimers());
-
 /** Changes the process's time zone, and fails unless Date follows it. */
 export function setTimeZone(timeZone) {
   global.setProcessTimeZone(timeZone);
   expect(new Date(2027, 0, 1).getTimezoneOffset()).toBe(
     JANUARY_OFFSETS[timeZone],
   );
-}
-
-/** Stops the clock at `wallClock` in the current time zone. */
-export function setClock(wallClock) {
-  jest.useFakeTimers({
-    now: parseWallClock(wallClock).getTime(),
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
 }

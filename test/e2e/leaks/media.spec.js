@@ -1,4 +1,4 @@
-import {buildPinnedNote} from '../../support/picture_notes';
+import {buildPinnedNote} from '../../support/records';
 import {openSeededNote} from '../support/editor';
 import {expect, test} from '../support/fixtures';
 import {

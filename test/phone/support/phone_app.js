@@ -4,6 +4,7 @@ import {destroy} from 'mobx-state-tree';
 import {AppRegistry} from 'react-native';
 import * as rootStoreModule from '../../../src/stores/RootStore';
 import {createId} from '../../../src/utils/ids';
+import {addFolderWithNotes} from '../../support/seeding';
 
 // With a cold cache, Babel transforms each lazily imported module mid-test.
 jest.setTimeout(300000);
@@ -53,15 +54,10 @@ export async function launchApp() {
 /** Launches the app with `notes` in a folder named "Work". */
 export async function launchAppWithFolder(notes, folderFields) {
   await launchApp();
-  const folderId = await store.folders.createFolder({
-    name: 'Work',
-    color: '#2F6BD0',
+  const {folderId} = await addFolderWithNotes(store, notes, {
     icon: 'briefcase',
     ...folderFields,
   });
-  for (const fields of notes) {
-    await store.notes.createNote({folderId, ...fields});
-  }
   return {store, folderId};
 }
 

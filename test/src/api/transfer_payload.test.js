@@ -5,7 +5,7 @@ import {
   parsePayload,
 } from '../../../src/api/transfer_payload';
 import {getNote} from '../../../src/db/note_records';
-import {addFolder, writePicture} from '../../support/online';
+import {addFolderWithNotes, writePicture} from '../../support/seeding';
 import {startStore} from '../../support/test_store';
 
 let store;
@@ -20,7 +20,7 @@ beforeEach(async () => {
     store.library.directory,
   );
   picture = await writePicture(store);
-  const {noteIds} = await addFolder(store, [
+  const {noteIds} = await addFolderWithNotes(store, [
     {
       title: '旅行 🧳',
       bodyHtml: `<p>"Tent"</p>${picture.html}`,

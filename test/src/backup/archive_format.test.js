@@ -6,6 +6,7 @@ import {
 } from '../../../src/db/archive_records';
 import {FILES, FOLDER, NOTE, PASSWORD} from '../../fixtures/library_v1';
 import {replaceFromZips} from '../../support/backup';
+import {readLibraryFile} from '../../support/seeding';
 import {startStore} from '../../support/test_store';
 
 describe('Replace from an archive of format version 1', () => {
@@ -29,10 +30,7 @@ describe('Replace from an archive of format version 1', () => {
 
   test('restores every file', async () => {
     for (const [fileUri, expected] of Object.entries(FILES)) {
-      const filePath = store.library.getFilePath(fileUri);
-      expect(String(await store.services.files.readBytes(filePath))).toBe(
-        expected,
-      );
+      expect(String(await readLibraryFile(store, fileUri))).toBe(expected);
     }
   });
 });

@@ -1,8 +1,6 @@
 import {APP_SCOPE} from '../../../src/db/gate';
 import {BackupTask} from '../../../src/stores/models/BackupTask';
 import {
-  addFolder,
-  addPhotoNote,
   exportZips,
   listVisibleTitles,
   PASSWORD,
@@ -10,6 +8,7 @@ import {
   startStoreWithPhoto,
   unlockEverything,
 } from '../../support/backup';
+import {addFolder, addPhotoNote} from '../../support/seeding';
 
 async function startStoreWithLockedDiary() {
   const {store} = await startStoreWithPhoto();

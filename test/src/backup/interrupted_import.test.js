@@ -1,7 +1,5 @@
 import {cpSync} from 'node:fs';
 import {
-  addFolder,
-  addPhotoNote,
   dumpLibrary,
   exportZips,
   mergeFromZips,
@@ -10,6 +8,7 @@ import {
   startStoreWithPhoto,
 } from '../../support/backup';
 import {createTemporaryDirectory} from '../../support/cleanup';
+import {addFolder, addPhotoNote} from '../../support/seeding';
 import {createTestServices} from '../../support/services';
 import {startStore, stopStore} from '../../support/test_store';
 

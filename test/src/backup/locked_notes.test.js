@@ -6,7 +6,6 @@ import {APP_SCOPE} from '../../../src/db/gate';
 import {updateNote} from '../../../src/db/note_updates';
 import {purgeExpiredTrash} from '../../../src/db/trash';
 import {
-  addFolder,
   editRecords,
   exportZips,
   mergeFromZips,
@@ -14,12 +13,13 @@ import {
   replaceFromZips,
   startStoreWithPhoto,
 } from '../../support/backup';
+import {addFolder} from '../../support/seeding';
 import {stopStore} from '../../support/test_store';
 
 const SECRET = 'quokkaberry';
 
 /** Adds the archive's note to another folder, as itself and under new ids. */
-function craftArchives(zip, openFolderId) {
+function buildEditedArchives(zip, openFolderId) {
   const edits = [
     () => {},
     note => Object.assign(note, {folderId: openFolderId, updatedAt: 4e12}),
@@ -37,10 +37,10 @@ function craftArchives(zip, openFolderId) {
   );
 }
 
-async function startLockedPhone(isAppLock) {
+async function startStoreWithSecret(isAppLock) {
   const {store, folderId, noteId, photo} = await startStoreWithPhoto();
   const openFolderId = await addFolder(store, {name: 'Open'});
-  const archives = await craftArchives(
+  const archives = await buildEditedArchives(
     (await exportZips(store))[0],
     openFolderId,
   );
@@ -53,8 +53,8 @@ async function startLockedPhone(isAppLock) {
 }
 
 const ACTIONS = {
-  merge: (store, zips) => mergeFromZips(store, zips),
-  replace: (store, zips) => replaceFromZips(store, zips),
+  mergeArchive: (store, zips) => mergeFromZips(store, zips),
+  replaceLibrary: (store, zips) => replaceFromZips(store, zips),
   emptyTrash: store => store.trash.emptyTrash(),
   restoreTrash: store =>
     Promise.all(store.folders.trashed.map(store.trash.restoreFolder)),
@@ -65,7 +65,7 @@ const ACTIONS = {
     }
   },
 
-  async ageTrash(store) {
+  async expireTrash(store) {
     await store.db.query('UPDATE folders SET deletedAt = 1 WHERE deletedAt');
     await store.db.query('UPDATE notes SET deletedAt = 1 WHERE deletedAt');
     await purgeExpiredTrash(store.db);
@@ -99,13 +99,14 @@ test('no sequence of actions shows or destroys a locked note', async () => {
     fc.boolean(),
     steps,
     async (isAppLock, actions) => {
-      const {store, archives, photoPath} = await startLockedPhone(isAppLock);
+      const {store, archives, photoPath} =
+        await startStoreWithSecret(isAppLock);
       const {services} = store;
 
       for (const [actionName, archiveIndex] of actions) {
         // The app's Lock screen offers only Replace.
         const runAction = store.locks.is_app_locked
-          ? ACTIONS.replace
+          ? ACTIONS.replaceLibrary
           : ACTIONS[actionName];
         await runAction(store, [archives[archiveIndex]]);
         await store.folders.reload();

@@ -6,8 +6,6 @@ import {updateNote} from '../../../src/db/note_updates';
 import {trashFolder, trashNotes} from '../../../src/db/trash';
 import {MAX_VERSIONS_PER_NOTE} from '../../../src/rules/limits';
 import {
-  addFolder,
-  createPhoto,
   dumpLibrary,
   exportZips,
   listVisibleTitles,
@@ -16,20 +14,19 @@ import {
   startStoreWithPhoto,
   unlockEverything,
 } from '../../support/backup';
+import {addFolder, createPhoto, readLibraryFile} from '../../support/seeding';
 import {restartStore, startStore} from '../../support/test_store';
 
 async function getRecord(store, noteId) {
   return (await listNoteRecords(store.db, [noteId]))[0];
 }
 
-async function readFile(store, fileUri) {
-  return String(
-    await store.services.files.readBytes(store.library.getFilePath(fileUri)),
-  );
+async function readFileText(store, fileUri) {
+  return String(await readLibraryFile(store, fileUri));
 }
 
 /** Starts `store` and `other` with the same folder and note. */
-async function startTwoPhones() {
+async function startTwoStores() {
   const context = await startStoreWithPhoto();
   const other = await startStore();
   await replaceFromZips(other, await exportZips(context.store));
@@ -78,11 +75,11 @@ test('a new note’s picture survives the clean-up of orphan files', async () =>
   const store = await restartStore(target);
 
   const {attachments} = await getRecord(store, noteId);
-  expect(await readFile(store, attachments[0].fileUri)).toBe('photo');
+  expect(await readFileText(store, attachments[0].fileUri)).toBe('photo');
 });
 
 test('a newer copy wins, and the older keeps its picture as a version', async () => {
-  const {store, other, noteId, photo, mergeOther} = await startTwoPhones();
+  const {store, other, noteId, photo, mergeOther} = await startTwoStores();
   const newPhoto = await createPhoto(other, Buffer.from('new photo'));
   const bodyHtml = `<img data-attachment-id="${newPhoto.id}">`;
   await updateNote(other.db, noteId, {
@@ -103,13 +100,13 @@ test('a newer copy wins, and the older keeps its picture as a version', async ()
     versions: [{title: 'Trip', bodyHtml: expect.stringContaining(photo.id)}],
   });
   const contents = await Promise.all(
-    note.attachments.map(({fileUri}) => readFile(store, fileUri)),
+    note.attachments.map(({fileUri}) => readFileText(store, fileUri)),
   );
   expect(contents).toEqual(['photo', 'new photo']);
 });
 
 test('the older copy is kept even when a note has its limit of versions', async () => {
-  const {store, noteId, mergeOther} = await startTwoPhones();
+  const {store, noteId, mergeOther} = await startTwoStores();
   const newVersions = Array.from(
     {length: MAX_VERSIONS_PER_NOTE},
     (_, index) => ({
@@ -127,7 +124,7 @@ test('the older copy is kept even when a note has its limit of versions', async 
 });
 
 test('a live note is not moved or trashed by a newer copy', async () => {
-  const {store, other, folderId, noteId, mergeOther} = await startTwoPhones();
+  const {store, other, folderId, noteId, mergeOther} = await startTwoStores();
   await updateNote(other.db, noteId, {folderId: await addFolder(other)});
   await trashNotes(other.db, [noteId]);
 
@@ -140,7 +137,7 @@ test('a live note is not moved or trashed by a newer copy', async () => {
 });
 
 test('a folder that is trashed in the archive stays live, without new notes', async () => {
-  const {store, other, folderId, mergeOther} = await startTwoPhones();
+  const {store, other, folderId, mergeOther} = await startTwoStores();
   await other.notes.createNote({folderId, title: 'Deleted with its folder'});
   await updateFolder(other.db, folderId, {name: 'Old work'});
   await trashFolder(other.db, folderId);
@@ -151,7 +148,7 @@ test('a folder that is trashed in the archive stays live, without new notes', as
 });
 
 test('a trashed note and folder return if they are live in the archive', async () => {
-  const {store, folderId, noteId, mergeOther} = await startTwoPhones();
+  const {store, folderId, noteId, mergeOther} = await startTwoStores();
   await trashNotes(store.db, [noteId]);
   await trashFolder(store.db, folderId);
 
@@ -161,7 +158,7 @@ test('a trashed note and folder return if they are live in the archive', async (
 });
 
 test('a note returns from a trashed folder that the archive lacks, alone', async () => {
-  const {store, noteId, mergeOther} = await startTwoPhones();
+  const {store, noteId, mergeOther} = await startTwoStores();
   const folderId = await addFolder(store);
   await store.notes.createNote({folderId, title: 'Not in the archive'});
   await updateNote(store.db, noteId, {folderId});
@@ -173,7 +170,7 @@ test('a note returns from a trashed folder that the archive lacks, alone', async
 });
 
 test('a trashed note stays trashed if its folder is trashed in the archive', async () => {
-  const {store, other, noteId, mergeOther} = await startTwoPhones();
+  const {store, other, noteId, mergeOther} = await startTwoStores();
   const folderId = await addFolder(other);
   await updateNote(other.db, noteId, {folderId});
   await trashFolder(other.db, folderId);
@@ -185,7 +182,7 @@ test('a trashed note stays trashed if its folder is trashed in the archive', asy
 });
 
 test('a folder takes the newer name and style', async () => {
-  const {store, other, folderId, mergeOther} = await startTwoPhones();
+  const {store, other, folderId, mergeOther} = await startTwoStores();
   await updateFolder(other.db, folderId, {name: 'Office', color: '#123456'});
 
   await mergeOther();
@@ -197,7 +194,7 @@ test('a folder takes the newer name and style', async () => {
 });
 
 test('a locked folder is not changed', async () => {
-  const {store, other, folderId, noteId, mergeOther} = await startTwoPhones();
+  const {store, other, folderId, noteId, mergeOther} = await startTwoStores();
   await store.locks.setPasscode(folderId, '1234');
   await updateFolder(other.db, folderId, {name: 'Renamed'});
   await updateNote(other.db, noteId, {title: 'Overwritten'});
@@ -211,7 +208,7 @@ test('a locked folder is not changed', async () => {
 });
 
 test('an unlocked folder keeps its own passcode', async () => {
-  const {store, other, folderId, mergeOther} = await startTwoPhones();
+  const {store, other, folderId, mergeOther} = await startTwoStores();
   await store.locks.setPasscode(folderId, '1234');
   await unlockEverything(store);
   await updateFolder(other.db, folderId, {name: 'Renamed'});
@@ -222,7 +219,7 @@ test('an unlocked folder keeps its own passcode', async () => {
 });
 
 test('a new passcode locks a folder at once', async () => {
-  const {store, folderId, mergeOther} = await startTwoPhones();
+  const {store, folderId, mergeOther} = await startTwoStores();
 
   await mergeOther({passcodes: new Map([[folderId, '9999']])});
 
@@ -231,7 +228,7 @@ test('a new passcode locks a folder at once', async () => {
 });
 
 test('a new app passcode applies from the next launch', async () => {
-  const {store, mergeOther} = await startTwoPhones();
+  const {store, mergeOther} = await startTwoStores();
 
   await mergeOther({passcodes: new Map([[APP_SCOPE, '9999']])});
 

@@ -3,13 +3,13 @@ import {ensureQuickMemosFolder} from '../../../src/db/folders';
 import {restoreFolder} from '../../../src/db/trash';
 import {QUICK_MEMOS_FOLDER} from '../../../src/rules/folders';
 import {
-  addFolder,
   exportZips,
   listVisibleTitles,
   recoverFromZips,
   startStoreWithPhoto,
 } from '../../support/backup';
 import {failAttempts} from '../../support/locked_store';
+import {addFolder} from '../../support/seeding';
 import {startStore} from '../../support/test_store';
 
 /** Exports, then adds the note "Later" to the folder and locks it. */

@@ -14,7 +14,7 @@ import {
 } from '../../support/backup';
 import {restartStore, startStore, stopStore} from '../../support/test_store';
 
-async function rezip(bytes, getPaths) {
+async function repackZip(bytes, getPaths) {
   const zip = new JSZip();
   for (const entry of Object.values((await JSZip.loadAsync(bytes)).files)) {
     const [path, ...metadataPaths] = getPaths(entry.name);
@@ -102,7 +102,7 @@ test.each([
   const target = await startStore();
   const [bytes] = await exportZips(store);
 
-  await replaceFromZips(target, [await rezip(bytes, getPaths)]);
+  await replaceFromZips(target, [await repackZip(bytes, getPaths)]);
 
   expect(await dumpLibrary(target)).toEqual(await dumpLibrary(store));
 });

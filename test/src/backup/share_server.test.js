@@ -5,8 +5,9 @@ import {
   MAX_INVALID_TOKENS,
 } from '../../../src/backup/share_responder';
 import {startShareServer} from '../../../src/backup/share_server';
-import {addPhotoNote, startStoreWithPhoto} from '../../support/backup';
+import {startStoreWithPhoto} from '../../support/backup';
 import {addCleanup} from '../../support/cleanup';
+import {addPhotoNote} from '../../support/seeding';
 
 async function startServer() {
   const {store, folderId} = await startStoreWithPhoto();
@@ -102,10 +103,10 @@ test.each([
     'the app leaves the foreground',
     ({store}) => store.app.setForeground(false),
   ],
-])('sharing stops when %s', async (_, leave) => {
+])('sharing stops when %s', async (_, triggerStop) => {
   const context = await startSharing();
 
-  leave(context);
+  triggerStop(context);
 
   await expect(fetch(context.url)).rejects.toThrow('fetch failed');
 });

@@ -13,8 +13,9 @@ import {addWallDays} from '../../../src/rules/wall_clock';
 import {
   explainQueries,
   UNBOUNDED_STEP_PATTERN,
-} from '../../support/date_query_plans';
-import {buildAnniversary, startStoreAt} from '../../support/reminders';
+} from '../../support/query_plans';
+import {buildAnniversary} from '../../support/records';
+import {startStoreAt} from '../../support/reminders';
 import {openTestDatabase} from '../../support/test_database';
 import {restartStore} from '../../support/test_store';
 import {setTimeZone, TIME_ZONES} from '../../support/time_zones';
@@ -142,7 +143,8 @@ test.each([
   ['listDayMarks', db => listDayMarks(db, [DATE])],
   ['listDayNotes', db => listDayNotes(db, DATE, {limit: 50})],
 ])('%s seeks by date instead of scanning a table', async (title, runQuery) => {
-  const plan = await explainQueries(runQuery);
+  const {db} = await openTestDatabase();
+  const plan = await explainQueries(db, runQuery);
   expect(plan).toMatch('notes_by_due_at');
   expect(plan).not.toMatch(UNBOUNDED_STEP_PATTERN);
 });

@@ -3,6 +3,7 @@ import {createNotes} from '../../../src/db/note_inserts';
 import {listDueTodos, listFolderNotes} from '../../../src/db/note_lists';
 import {SORT_LABELS} from '../../../src/rules/folders';
 import {collectPages} from '../../support/paging';
+import {explainQueries} from '../../support/query_plans';
 import {openTestDatabase} from '../../support/test_database';
 
 const ORDERS = Object.keys(SORT_LABELS).flatMap(sort => [
@@ -128,12 +129,9 @@ describe('with many equal sort keys', () => {
   test.each(ORDERS)('a page of %j needs no sorting step', async order => {
     const listing = {folderId, ...order};
     const [after] = await listFolderNotes(db, listing);
-    const querySpy = jest.spyOn(db, 'query');
-    await listFolderNotes(db, listing, {after});
-    const [sql, parameters] = querySpy.mock.lastCall;
-    const plan = await db.query(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-    expect(plan.map(step => step.detail).join('\n')).not.toMatch(
-      /TEMP B-TREE|SCAN notes/,
+    const plan = await explainQueries(db, () =>
+      listFolderNotes(db, listing, {after}),
     );
+    expect(plan).not.toMatch(/TEMP B-TREE|SCAN notes/);
   });
 });

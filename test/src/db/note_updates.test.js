@@ -2,6 +2,7 @@ import {createNote, duplicateNote} from '../../../src/db/note_inserts';
 import {getNote} from '../../../src/db/note_records';
 import {updateNote} from '../../../src/db/note_updates';
 import {buildChecklistHtml} from '../../../src/rules/html/text_to_html';
+import {buildAttachment} from '../../support/records';
 import {openTestDatabase} from '../../support/test_database';
 
 let db;
@@ -55,16 +56,7 @@ test('a body over 1 MB is refused and changes nothing', async () => {
 test('a duplicate has its own attachment rows for the same files', async () => {
   await updateNote(db, noteId, {
     bodyHtml: '<img data-attachment-id="photo-1">',
-    newAttachments: [
-      {
-        id: 'photo-1',
-        kind: 'photo',
-        fileUri: 'files/a.jpg',
-        thumbnailUri: 'files/b.jpg',
-        width: 4,
-        height: 3,
-      },
-    ],
+    newAttachments: [buildAttachment('photo-1', {fileUri: 'files/a.jpg'})],
   });
   const {attachments, bodyHtml} = await getNote(
     db,

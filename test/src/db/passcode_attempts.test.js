@@ -1,8 +1,8 @@
 import times from 'lodash/times';
 import {APP_SCOPE} from '../../../src/db/gate';
+import {installFakeClock} from '../../support/clock';
 import {
   failAttempts,
-  installFakeClock,
   PASSCODE,
   startLockedStore,
   WRONG_PASSCODE,
@@ -60,7 +60,7 @@ test('attempts during a wait are not counted', async () => {
   });
 });
 
-test('concurrent attempts cannot outrun the wait', async () => {
+test('concurrent attempts cannot bypass the wait', async () => {
   const {locks, folderId} = await startLockedStore();
   const passcodes = [...times(5, () => WRONG_PASSCODE), PASSCODE];
   const results = await Promise.all(

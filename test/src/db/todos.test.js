@@ -2,6 +2,7 @@
 import {listFolderNotes} from '../../../src/db/note_lists';
 import {getNote} from '../../../src/db/note_records';
 import {setTodoDone} from '../../../src/db/todos';
+import {buildAttachment} from '../../support/records';
 import {listPendingReminders, startStoreAt} from '../../support/reminders';
 import {createTestFolder} from '../../support/test_database';
 import {setTimeZone, TIME_ZONES} from '../../support/time_zones';
@@ -140,13 +141,7 @@ test('a weekly to-do changed to monthly repeats on its current day', async () =>
 test('the next occurrence keeps its content, with sub-items unchecked', async () => {
   const buildBody = (isChecked, attachmentId) =>
     `<ul data-type="taskList"><li data-checked="${isChecked}"><p>Pay</p></li></ul><img data-attachment-id="${attachmentId}">`;
-  const picture = {
-    kind: 'photo',
-    fileUri: 'files/a.jpg',
-    thumbnailUri: 'files/b.jpg',
-    width: 4,
-    height: 3,
-  };
+  const {id, ...picture} = buildAttachment('picture');
   const keptFields = {
     title: 'Rent',
     color: '#C93B35',
@@ -156,8 +151,8 @@ test('the next occurrence keeps its content, with sub-items unchecked', async ()
   const {db, todo} = await startWithTodo({
     ...WEEKLY,
     ...keptFields,
-    bodyHtml: buildBody(true, 'picture'),
-    attachments: [{id: 'picture', ...picture}],
+    bodyHtml: buildBody(true, id),
+    attachments: [{id, ...picture}],
   });
   const nextNote = await getNote(db, (await setTodoDone(db, todo.id, true)).id);
   expect(nextNote).toMatchObject({

@@ -1,4 +1,3 @@
-import {addDays} from 'date-fns/addDays';
 import {updateFolder} from '../../../src/db/folders';
 import {createNotes} from '../../../src/db/note_inserts';
 import {listFolderNotes} from '../../../src/db/note_lists';
@@ -14,21 +13,24 @@ import {
   trashFolder,
   trashNotes,
 } from '../../../src/db/trash';
+import {addWallDays} from '../../../src/rules/wall_clock';
+import {setClock} from '../../support/clock';
 import {openTestDatabase} from '../../support/test_database';
+
+const NOW = '2027-01-08T12:00';
 
 let db;
 let folderId;
 let firstId;
 
 beforeEach(async () => {
+  setClock(NOW);
   ({db, folderId} = await openTestDatabase());
   [firstId] = await createNotes(db, folderId, [
     {title: 'First'},
     {title: 'Second'},
   ]);
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 const getTitles = notes => notes.map(note => note.title);
 const listLiveTitles = async () =>
@@ -37,8 +39,7 @@ const listStoredTitles = async () =>
   getTitles(await db.query('SELECT title FROM notes ORDER BY title'));
 
 function purgeAfterDays(dayCount) {
-  const timestamp = addDays(Date.now(), dayCount).getTime();
-  jest.spyOn(Date, 'now').mockReturnValue(timestamp);
+  setClock(addWallDays(NOW, dayCount));
   return purgeExpiredTrash(db);
 }
 

@@ -5,7 +5,7 @@ import {
   normalizeAnniversary,
 } from '../../../src/rules/anniversaries';
 import {addWallDays} from '../../../src/rules/wall_clock';
-import {buildAnniversary} from '../../support/reminders';
+import {buildAnniversary} from '../../support/records';
 import {setTimeZone, TIME_ZONES} from '../../support/time_zones';
 
 function listDates(fields, startDate, dateCount) {

@@ -12,7 +12,7 @@ import {
   buildAttachment,
   buildImageHtml,
   buildPinnedNote,
-} from '../../support/picture_notes';
+} from '../../support/records';
 
 const CHECKLIST_HTML =
   '<ul data-type="taskList"><li data-checked="true"><p>Milk</p><ul data-type="taskList"><li data-checked="false"><p>Oat</p></li></ul></li></ul>';

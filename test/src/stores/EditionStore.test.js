@@ -2,7 +2,8 @@ import {
   LITE_BACKGROUND_IDS,
   LITE_MAX_LOCKED_FOLDERS,
 } from '../../../src/rules/edition_limits';
-import {addFolder, exportZips, replaceFromZips} from '../../support/backup';
+import {exportZips, replaceFromZips} from '../../support/backup';
+import {addFolder} from '../../support/seeding';
 import {createEntitlements} from '../../support/services/backup';
 import {startStore} from '../../support/test_store';
 
@@ -29,11 +30,15 @@ test.each([
   },
 );
 
-test('Lite has ten backgrounds and syncs 50 notes', async () => {
+test('Lite has ten backgrounds', async () => {
   const {edition} = await startLiteStore();
   const themeIds = [...LITE_BACKGROUND_IDS, 'photo:files/a.jpg'];
 
   expect(themeIds.filter(edition.isBackgroundAvailable)).toHaveLength(10);
+});
+
+test('Lite syncs 50 notes', async () => {
+  const {edition} = await startLiteStore();
   expect(edition.max_synced_notes).toBe(50);
 });
 

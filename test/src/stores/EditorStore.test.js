@@ -8,25 +8,14 @@ import {
   startEditor,
   startEditorOnNote,
 } from '../../support/editor_store';
+import {failAllWrites} from '../../support/faults';
 import {PASSCODE} from '../../support/locked_store';
+import {buildAttachment} from '../../support/records';
 import {createTestServices} from '../../support/services';
 import {createTestFolder} from '../../support/test_database';
 import {startStore, stopStore} from '../../support/test_store';
 
-const PHOTO = {
-  id: 'photo',
-  kind: 'photo',
-  fileUri: 'files/a.jpg',
-  thumbnailUri: 'files/b.jpg',
-  width: 4,
-  height: 3,
-};
-
-function failWrites(store) {
-  return jest
-    .spyOn(store.db, 'batch')
-    .mockRejectedValue(new Error('database or disk is full'));
-}
+const PHOTO = buildAttachment('photo');
 
 async function startEditorOnDraft() {
   const context = await startEditor();
@@ -39,17 +28,17 @@ async function startEditorOnDraft() {
 
 describe('saving', () => {
   test('text is stored after a pause', async () => {
-    const {editor, type, readNote} = await startEditorOnNote();
-    type('Pay rent');
+    const {editor, typeInPage, readNote} = await startEditorOnNote();
+    typeInPage('Pay rent');
     await when(() => !editor.session.has_unsaved_changes);
     expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
   });
 
   test('text that is typed during a save is stored too', async () => {
-    const {editor, type, readNote} = await startEditorOnNote();
-    type('Pay');
+    const {editor, typeInPage, readNote} = await startEditorOnNote();
+    typeInPage('Pay');
     const firstSave = editor.session.storeChanges();
-    type(' rent');
+    typeInPage(' rent');
     await firstSave;
     await editor.close();
     expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
@@ -63,19 +52,20 @@ describe('saving', () => {
   });
 
   test('a failed save is retried after the note has closed', async () => {
-    const {store, editor, type, readNote} = await startEditorOnNote();
-    const writeSpy = failWrites(store);
-    type('Pay rent');
+    const {store, editor, typeInPage, readNote} = await startEditorOnNote();
+    const restoreWrites = failAllWrites(store.db);
+    typeInPage('Pay rent');
     await editor.close();
-    writeSpy.mockRestore();
+    restoreWrites();
     await when(() => editor.unsaved_sessions.length === 0);
     expect((await readNote()).bodyHtml).toBe('<p>Pay rent</p>');
   });
 
   test('reopening a note shows the text that failed to save', async () => {
-    const {store, editor, noteId, pageEditor, type} = await startEditorOnNote();
-    failWrites(store);
-    type('Pay rent');
+    const {store, editor, noteId, pageEditor, typeInPage} =
+      await startEditorOnNote();
+    failAllWrites(store.db);
+    typeInPage('Pay rent');
     await editor.close();
     await editor.open({noteId});
     expect(pageEditor.getText()).toContain('Pay rent');
@@ -116,8 +106,8 @@ describe('saving', () => {
   });
 
   test('a restarted page gets the text, and a photo taken meanwhile', async () => {
-    const {store, editor, type, readNote} = await startEditorOnNote();
-    type('Receipt');
+    const {store, editor, typeInPage, readNote} = await startEditorOnNote();
+    typeInPage('Receipt');
     editor.page.disconnect();
     editor.commands.addPictures([PHOTO]);
     connectPage(store);
@@ -131,16 +121,16 @@ describe('saving', () => {
 
 describe('a new note', () => {
   test('is dropped if it has only blank lines and a style', async () => {
-    const {editor, type, readDraft} = await startEditorOnDraft();
-    type(' \n\n');
+    const {editor, typeInPage, readDraft} = await startEditorOnDraft();
+    typeInPage(' \n\n');
     editor.session.changeFields({themeId: 'journal'});
     await editor.close();
     expect(await readDraft()).toBeNull();
   });
 
   test('is dropped if its stored text is undone', async () => {
-    const {editor, type, readDraft} = await startEditorOnDraft();
-    type('oops');
+    const {editor, typeInPage, readDraft} = await startEditorOnDraft();
+    typeInPage('oops');
     await editor.session.save();
     editor.page.runCommand('undo');
     await editor.close();
@@ -174,7 +164,7 @@ describe('a lock', () => {
     await locks.setPasscode(folderId, PASSCODE);
     await locks.unlockScope(folderId, PASSCODE);
     await editor.open({noteId: 'draft', draft: {folderId}});
-    context.type('last words');
+    context.typeInPage('last words');
     store.app.setForeground(false);
     await when(() => editor.unsaved_sessions.length === 0);
     store.app.setForeground(true);

@@ -3,6 +3,8 @@ import {getNote} from '../../../src/db/note_records';
 import {updateNote} from '../../../src/db/note_updates';
 import {trashNotes} from '../../../src/db/trash';
 import {failAllWrites} from '../../support/faults';
+import {buildAttachment} from '../../support/records';
+import {addFile} from '../../support/seeding';
 import {createTestFolder} from '../../support/test_database';
 import {restartStore, startStore} from '../../support/test_store';
 
@@ -15,22 +17,11 @@ let folderId;
 beforeEach(async () => {
   store = await startStore();
   folderId = await createTestFolder(store.db);
-  fileUri = await store.library.allocateFileUri('jpg');
-  await store.services.files.writeBytes(
-    store.library.getFilePath(fileUri),
-    Buffer.from('photo'),
-  );
+  fileUri = await addFile(store, Buffer.from('photo'));
 });
 
 function buildPhoto() {
-  return {
-    id: 'photo-1',
-    kind: 'photo',
-    fileUri,
-    thumbnailUri: fileUri,
-    width: 4,
-    height: 3,
-  };
+  return buildAttachment('photo-1', {fileUri, thumbnailUri: fileUri});
 }
 
 function createNoteWithPhoto() {

@@ -2,7 +2,7 @@ import {APP_SCOPE} from '../../../src/db/gate';
 import {getNote} from '../../../src/db/note_records';
 import {updateNote} from '../../../src/db/note_updates';
 import {
-  leaveAndReturn,
+  suspendAndResumeApp,
   PASSCODE,
   startLockedStore,
   startStoreWithNote,
@@ -40,7 +40,7 @@ describe('unlocking', () => {
   test('the app passcode does not open a folder with the same one', async () => {
     const {store, locks, isNoteReadable} = await startLockedStore();
     await locks.setPasscode(APP_SCOPE, PASSCODE);
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     await locks.unlockScope(APP_SCOPE, PASSCODE);
     expect(await isNoteReadable()).toBe(false);
   });
@@ -88,21 +88,23 @@ describe('setting a passcode', () => {
     await searchForSecret(store);
     locks.focusFolder(folderId);
     await locks.setPasscode(folderId, PASSCODE);
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(store.search.rows).toEqual([]);
   });
 
   test('a failure leaves no unlocked scope behind', async () => {
     const {store, locks} = await startStoreWithNote();
     store.services.crypto.deriveKey = () => Promise.reject(new Error('scrypt'));
-    await expect(locks.setPasscode(APP_SCOPE, PASSCODE)).rejects.toThrow();
+    await expect(locks.setPasscode(APP_SCOPE, PASSCODE)).rejects.toThrow(
+      'scrypt',
+    );
     expect(store.library.unlocked_scopes).toEqual([]);
   });
 
-  test('removing it opens the folder for good', async () => {
+  test('removing it unlocks the folder permanently', async () => {
     const {store, locks, folderId, isNoteReadable} = await startLockedStore();
     await locks.setPasscode(folderId, null);
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(await isNoteReadable()).toBe(true);
   });
 });
@@ -112,7 +114,7 @@ describe('locking', () => {
     const {store} = await startUnlockedStore();
     store.sheets.open(TestSheet, {title: 'Secret'});
     store.toasts.show('Secret');
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect([store.sheets.stack, store.toasts.current]).toEqual([[], null]);
   });
 
@@ -120,7 +122,7 @@ describe('locking', () => {
     const {store, locks, folderId} = await startLockedStore();
     await locks.confirmPasscode(folderId, PASSCODE);
     store.sheets.open(TestSheet);
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(store.sheets.stack).toEqual([]);
   });
 
@@ -128,16 +130,16 @@ describe('locking', () => {
     const {store, locks, folderId} = await startLockedStore();
     await locks.confirmPasscode(folderId, PASSCODE);
     const previousRevision = store.library.lock_revision;
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(store.library.lock_revision).toBeGreaterThan(previousRevision);
   });
 
-  test('with nothing to lock, leaving disturbs nothing', async () => {
+  test('with nothing to lock, leaving changes nothing', async () => {
     const {store} = await startLockedStore();
     store.sheets.open(TestSheet);
     store.toasts.show('Moved');
     store.search.setText('milk');
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(store.sheets.stack).toHaveLength(1);
     expect(store.toasts.current.message).toBe('Moved');
     expect(store.search.text).toBe('milk');
@@ -147,7 +149,7 @@ describe('locking', () => {
     const {store} = await startUnlockedStore();
     store.capture.open();
     store.sheets.open(TestSheet);
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(store.sheets.stack).toHaveLength(1);
   });
 
@@ -156,13 +158,13 @@ describe('locking', () => {
     store.capture.open();
     store.capture.setFolder(folderId);
     store.sheets.open(TestSheet);
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(store.sheets.stack).toEqual([]);
   });
 
   test('a save that arrives after the lock is stored', async () => {
     const {store, locks, folderId, noteId} = await startUnlockedStore();
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     await updateNote(store.db, noteId, {title: 'Last words'});
     await locks.unlockScope(folderId, PASSCODE);
     expect((await getNote(store.db, noteId)).title).toBe('Last words');

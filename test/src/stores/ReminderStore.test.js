@@ -6,13 +6,11 @@ import {APP_PASSCODE_KEY} from '../../../src/db/gate';
 import {buildMetadataWrite} from '../../../src/db/metadata';
 import {createNotes} from '../../../src/db/note_inserts';
 import {addWallDays} from '../../../src/rules/wall_clock';
-import {
-  buildAnniversary,
-  listPendingReminders,
-  startStoreAt,
-} from '../../support/reminders';
+import {setClock} from '../../support/clock';
+import {buildAnniversary} from '../../support/records';
+import {listPendingReminders, startStoreAt} from '../../support/reminders';
 import {restartStore} from '../../support/test_store';
-import {setClock, setTimeZone} from '../../support/time_zones';
+import {setTimeZone} from '../../support/time_zones';
 
 const NOW = '2027-01-08T12:00';
 const ALARM_AT = '2027-01-08T18:00';

@@ -3,16 +3,15 @@ import range from 'lodash/range';
 import {createNotes} from '../../../src/db/note_inserts';
 import {restoreFolder, trashFolder} from '../../../src/db/trash';
 import {planReminders} from '../../../src/stores/reminder_planner';
+import {setClock} from '../../support/clock';
 import {
   explainQueries,
   UNBOUNDED_STEP_PATTERN,
-} from '../../support/date_query_plans';
-import {
-  buildAnniversary,
-  listPendingReminders,
-  startStoreAt,
-} from '../../support/reminders';
-import {setClock, setTimeZone, TIME_ZONES} from '../../support/time_zones';
+} from '../../support/query_plans';
+import {buildAnniversary} from '../../support/records';
+import {listPendingReminders, startStoreAt} from '../../support/reminders';
+import {openTestDatabase} from '../../support/test_database';
+import {setTimeZone, TIME_ZONES} from '../../support/time_zones';
 
 const NOW = '2027-01-08T12:00';
 const FESTIVAL = {
@@ -133,7 +132,8 @@ test('editing an anniversary replaces its reminder', async () => {
 });
 
 test('the planner seeks by date, and neither scans nor sorts a table', async () => {
-  const plan = await explainQueries(db =>
+  const {db} = await openTestDatabase();
+  const plan = await explainQueries(db, () =>
     planReminders(db, {timestamp: Date.now(), overdueAlarm: true}),
   );
   expect(plan).toMatch('notes_by_alarm_at');

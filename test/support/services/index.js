@@ -12,11 +12,11 @@ export function createTestServices(rootDirectory) {
   return {
     ...platform,
     ...createBackupServices(platform),
-    ...createCalendarServices(platform),
-    ...createEditorServices(platform),
-    ...createLockServices(platform),
+    ...createCalendarServices(),
+    ...createEditorServices(),
+    ...createLockServices(),
     ...createMediaServices(platform),
-    ...createStyleServices(platform),
-    ...createTransferServices(platform),
+    ...createStyleServices(),
+    ...createTransferServices(),
   };
 }

@@ -1,12 +1,9 @@
 /** @jest-environment ./test/support/page_environment.js */
-import {
-  buildPicture,
-  buildPictureHtml,
-  openInPage,
-} from '../../../support/editor_page';
+import {buildPicture, openInPage} from '../../../support/editor_page';
+import {buildImageHtml} from '../../../support/records';
 
-const PICTURE = buildPictureHtml('a');
-const OTHER_PICTURE = buildPictureHtml('b');
+const PICTURE = buildImageHtml('a');
+const OTHER_PICTURE = buildImageHtml('b');
 
 function openNoteWithPicture() {
   return openInPage({bodyHtml: `<p>above</p>${PICTURE}<p>below</p><p>end</p>`});

@@ -6,9 +6,9 @@ import {parseBody} from '../../../../src/rules/html/parse_body';
 import {
   buildListHtml,
   buildPicture,
-  buildPictureHtml,
   openInPage,
 } from '../../../support/editor_page';
+import {buildImageHtml} from '../../../support/records';
 
 const TABLE_HTML =
   '<table><tbody><tr><th><p>Day</p></th><th><p>Cost</p></th></tr><tr><td><p>Friday</p></td><td><p>40</p></td></tr></tbody></table>';
@@ -16,14 +16,14 @@ const TABLE_HTML =
 const START_TEXT = {
   title: 'Lisbon',
   bodyHtml: [
-    buildPictureHtml('first'),
+    buildImageHtml('first'),
     '<h2>Friday</h2><p>Take <strong>tram</strong>  28<br>early</p>',
-    buildPictureHtml('middle'),
+    buildImageHtml('middle'),
     buildListHtml('✓Tickets', 'Adapter'),
     '<pre><code>a\n  b</code></pre><blockquote><p>Quote</p></blockquote><hr>',
     TABLE_HTML,
     '<ol><li><p>one</p><ul><li><p>two</p></li></ul></li></ol>',
-    buildPictureHtml('last'),
+    buildImageHtml('last'),
   ].join(''),
 };
 
@@ -50,21 +50,21 @@ const getPictureIds = ({bodyHtml}) => parseBody(bodyHtml).attachmentIds;
 
 /** Each edit also updates `pictureIds`, the pictures that should be in the note. */
 const EDITS = {
-  select(page, [start, length]) {
+  selectRange(page, [start, length]) {
     const {size} = page.editor.state.doc.content;
     page.selectRange(start % size, Math.min(size, (start % size) + length));
   },
   selectDocument: page => page.selectDocument(),
-  type: (page, text) => page.typeText(text),
-  press: (page, [key, modifiers]) => page.pressKey(key, modifiers),
-  paste: (page, content) => page.runCommand('paste', content),
+  typeText: (page, text) => page.typeText(text),
+  pressKey: (page, [key, modifiers]) => page.pressKey(key, modifiers),
+  pasteContent: (page, content) => page.runCommand('paste', content),
   pasteCopy: page => page.runCommand('paste', page.clipboard),
-  command(page, name) {
+  runCommand(page, name) {
     if (!page.state.disabledCommands.includes(name)) {
       page.runCommand(name, COMMAND_ARGUMENTS[name]);
     }
   },
-  attach(page, id, pictureIds) {
+  attachPicture(page, id, pictureIds) {
     if (!pictureIds.has(id)) {
       pictureIds.add(id);
       page.runCommand('insertPictures', [buildPicture(id)]);
@@ -74,7 +74,7 @@ const EDITS = {
     pictureIds.delete(id);
     page.runCommand('deletePicture', id);
   },
-  restore(page, argument, pictureIds) {
+  restoreVersion(page, argument, pictureIds) {
     getPictureIds(START_TEXT).forEach(id => pictureIds.add(id));
     page.runCommand('restoreVersion', START_TEXT);
   },
@@ -86,18 +86,18 @@ function defineEdit(name, weight, argument = fc.constant(null)) {
 
 const edit = fc.oneof(
   defineEdit(
-    'select',
+    'selectRange',
     12,
     fc.tuple(fc.nat(400), fc.constantFrom(0, 0, 0, 3, 12, 40)),
   ),
   defineEdit('selectDocument', 1),
   defineEdit(
-    'type',
+    'typeText',
     5,
     fc.constantFrom('a', ' b😀', '\n', '- ', '1. ', '[] ', '# ', '> ', '---'),
   ),
   defineEdit(
-    'press',
+    'pressKey',
     6,
     fc.constantFrom(
       ['Backspace'],
@@ -108,7 +108,7 @@ const edit = fc.oneof(
     ),
   ),
   defineEdit(
-    'paste',
+    'pasteContent',
     3,
     fc.constantFrom(
       {text: 'x\n\n  y'},
@@ -118,12 +118,12 @@ const edit = fc.oneof(
       {html: START_TEXT.bodyHtml},
     ),
   ),
-  defineEdit('command', 8, fc.constantFrom(...COMMAND_NAMES)),
-  defineEdit('command', 2, fc.constant('cut')),
+  defineEdit('runCommand', 8, fc.constantFrom(...COMMAND_NAMES)),
+  defineEdit('runCommand', 2, fc.constant('cut')),
   defineEdit('pasteCopy', 3),
-  defineEdit('attach', 1, fc.constantFrom('new-1', 'new-2')),
+  defineEdit('attachPicture', 1, fc.constantFrom('new-1', 'new-2')),
   defineEdit('deletePicture', 1, fc.constantFrom('first', 'middle', 'last')),
-  defineEdit('restore', 1),
+  defineEdit('restoreVersion', 1),
 );
 
 function assertAfterRandomEdits(seed, assertion) {

@@ -2,9 +2,9 @@
 import {
   buildListHtml,
   buildPicture,
-  buildPictureHtml,
   openInPage,
 } from '../../../support/editor_page';
+import {buildImageHtml} from '../../../support/records';
 
 const getBodies = texts => texts.map(text => text.bodyHtml);
 
@@ -26,7 +26,7 @@ test('one history covers the title, formatting, items and pictures', () => {
   page.runCommand('bold');
   page.runCommand('toggleItem', 0);
   page.runCommand('insertPictures', [buildPicture('a')]);
-  expect(page.bodyHtml).toContain(buildPictureHtml('a'));
+  expect(page.bodyHtml).toContain(buildImageHtml('a'));
 
   expect(page.repeatCommand('undo')).toEqual([
     {title: 'Shop', bodyHtml: buildListHtml('✓<strong>milk</strong>')},

@@ -57,7 +57,7 @@ test.each([1, 4, 6, MAX_ZOOM])(
   },
 );
 
-test('a stroke stays on its ground through a pan and a zoom', async () => {
+test('a stroke keeps its map coordinates through a pan and a zoom', async () => {
   const sketch = await openMap(LISBON);
   sketch.addStroke([[200, 300]]);
   sketch.panBy(30, -40);
@@ -80,7 +80,7 @@ test('the eraser finds a stroke where the moved map shows it', async () => {
 });
 
 test.each([1.7, 1000])(
-  'a pinch by %d keeps the ground under the fingers',
+  'a pinch by %d keeps the map point at its focus',
   async factor => {
     const sketch = await openMap(LISBON);
     sketch.dropPin([80, 120]);

@@ -1,4 +1,6 @@
 import {MAX_PHOTO_BYTES} from '../../../../src/rules/limits';
+import {failFileWrites} from '../../../support/faults';
+import {readLibraryFile} from '../../../support/seeding';
 import {createTestPhoto} from '../../../support/services/media';
 import {startStore} from '../../../support/test_store';
 
@@ -11,8 +13,7 @@ beforeEach(async () => {
 });
 
 async function readSavedSize(fileUri) {
-  const path = store.library.getFilePath(fileUri);
-  const {size} = JSON.parse(await store.services.files.readBytes(path));
+  const {size} = JSON.parse(await readLibraryFile(store, fileUri));
   return [size.width, size.height];
 }
 
@@ -96,9 +97,7 @@ test('discards the temporary files of usable and broken photos', async () => {
 });
 
 test('reports a full disk as such', async () => {
-  jest
-    .spyOn(store.services.files, 'writeBytes')
-    .mockRejectedValue(new Error('ENOSPC'));
+  failFileWrites(store.services.files);
   await store.media.importPhotos([createTestPhoto()]);
   expect(store.toasts.current.message).toMatch('storage is full');
 });

@@ -1,4 +1,4 @@
-import {buildPinnedNote} from '../../../support/picture_notes';
+import {buildPinnedNote} from '../../../support/records';
 import {createTestFolder} from '../../../support/test_database';
 import {startStore} from '../../../support/test_store';
 

@@ -1,4 +1,4 @@
-import {buildAttachment, buildImageHtml} from '../../../support/picture_notes';
+import {buildAttachment, buildImageHtml} from '../../../support/records';
 import {createTestFolder} from '../../../support/test_database';
 import {startStore} from '../../../support/test_store';
 

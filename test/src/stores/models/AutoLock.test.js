@@ -1,10 +1,10 @@
 import {APP_SCOPE} from '../../../../src/db/gate';
+import {installFakeClock} from '../../../support/clock';
 import {
-  installFakeClock,
-  leaveAndReturn,
   PASSCODE,
   startLockedStore,
   startUnlockedStore,
+  suspendAndResumeApp,
 } from '../../../support/locked_store';
 import {restartStore} from '../../../support/test_store';
 
@@ -42,19 +42,19 @@ describe('a system prompt', () => {
     expect(await isNoteReadable()).toBe(true);
   });
 
-  test('does not excuse leaving afterwards', async () => {
+  test('does not suspend locking after it resolved', async () => {
     const {store, locks, isNoteReadable} = await startUnlockedStore();
-    await locks.runSystemPrompt(async () => leaveAndReturn(store));
-    leaveAndReturn(store);
+    await locks.runSystemPrompt(async () => suspendAndResumeApp(store));
+    suspendAndResumeApp(store);
     expect(await isNoteReadable()).toBe(false);
   });
 
-  test('does not excuse leaving after it rejected', async () => {
+  test('does not suspend locking after it rejected', async () => {
     const {store, locks, isNoteReadable} = await startUnlockedStore();
     await expect(
       locks.runSystemPrompt(() => Promise.reject(new Error('Denied'))),
     ).rejects.toThrow('Denied');
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(await isNoteReadable()).toBe(false);
   });
 
@@ -81,11 +81,11 @@ describe('a system prompt', () => {
     openPrompt(locks);
     jest.advanceTimersByTime(121000);
     await locks.unlockScope(folderId, PASSCODE);
-    leaveAndReturn(store);
+    suspendAndResumeApp(store);
     expect(await isNoteReadable()).toBe(false);
   });
 
-  test('excuses nothing where prompts keep the app in the foreground', async () => {
+  test('does not suspend locking where prompts keep the app in the foreground', async () => {
     const {store, locks, isNoteReadable} = await startUnlockedStore();
     store.services.appVisibility.isPromptBackground = () => false;
     openPrompt(locks);

@@ -1,11 +1,11 @@
 import {APP_SCOPE} from '../../../../src/db/gate';
 import {
-  addFolder,
   exportZips,
   listVisibleTitles,
   replaceFromZips,
   startStoreWithPhoto,
 } from '../../../support/backup';
+import {addFolder} from '../../../support/seeding';
 import {restartStore, startStore} from '../../../support/test_store';
 
 async function listEarlierLibraries(store) {

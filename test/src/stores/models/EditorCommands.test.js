@@ -11,9 +11,9 @@ async function listVersionBodies(editor) {
 /** Types each of `texts` in a visit of its own, and reopens the note. */
 async function editInVisits(texts) {
   const context = await startEditorOnNote();
-  const {editor, noteId, type} = context;
+  const {editor, noteId, typeInPage} = context;
   for (const text of texts) {
-    type(text);
+    typeInPage(text);
     await editor.close();
     await editor.open({noteId});
   }
@@ -27,10 +27,10 @@ describe('earlier versions', () => {
   });
 
   test('several saves in one visit keep one version', async () => {
-    const {editor, type} = await startEditorOnNote();
-    type('a');
+    const {editor, typeInPage} = await startEditorOnNote();
+    typeInPage('a');
     await editor.session.save();
-    type('b');
+    typeInPage('b');
     expect(await listVersionBodies(editor)).toEqual(['']);
   });
 
@@ -42,8 +42,8 @@ describe('earlier versions', () => {
   });
 
   test('restoring one keeps the text that it replaces', async () => {
-    const {editor, type} = await editInVisits(['a']);
-    type('b');
+    const {editor, typeInPage} = await editInVisits(['a']);
+    typeInPage('b');
     editor.commands.restoreVersion({title: 'Old', bodyHtml: '<p>old</p>'});
     expect(await listVersionBodies(editor)).toContain('<p>ab</p>');
   });
@@ -58,9 +58,9 @@ describe('earlier versions', () => {
 });
 
 test('checking off a repeating to-do carries unsaved text to the next one', async () => {
-  const {editor, type, readNote} = await startEditorOnNote();
+  const {editor, typeInPage, readNote} = await startEditorOnNote();
   editor.session.changeFields({dueAt: '2027-01-11', repeat: 'weekly'});
-  type('report');
+  typeInPage('report');
   await editor.commands.setDone(true);
   expect(await readNote(editor.session.note.nextNoteId)).toMatchObject({
     dueAt: '2027-01-18',

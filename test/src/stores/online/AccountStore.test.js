@@ -1,7 +1,7 @@
+import {ACCOUNT_PASSWORD} from '../../../server/support/credentials.mjs';
 import {
   createObservedBackend,
   listInbox,
-  PASSWORD,
   setUpServer,
   startSignedInStore,
 } from '../../../support/online';
@@ -69,9 +69,9 @@ test('a token that the server refuses signs the user out', async () => {
 test('a deleted account cannot sign in', async () => {
   const {account} = (await startSignedInStore()).online;
   const {handle} = account;
-  await account.deleteAccount(PASSWORD);
+  await account.deleteAccount(ACCOUNT_PASSWORD);
   await expect(
-    account.signIn({handle, password: PASSWORD}),
+    account.signIn({handle, password: ACCOUNT_PASSWORD}),
   ).rejects.toMatchObject({field: 'handle'});
 });
 

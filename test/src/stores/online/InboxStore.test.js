@@ -1,17 +1,22 @@
 import {randomUUID} from 'node:crypto';
 import {createMemoryBackend} from '../../../../dev/services/transfer/memory_backend';
 import {getNote} from '../../../../src/db/note_records';
+import {ACCOUNT_PASSWORD} from '../../../server/support/credentials.mjs';
+import {failFileWrites} from '../../../support/faults';
 import {
-  addFolder,
   createObservedBackend,
   listInbox,
-  PASSWORD,
   sendNote,
   setUpServer,
   startSignedInStore,
   waitUntilIdle,
-  writePicture,
 } from '../../../support/online';
+import {
+  addFolder,
+  addFolderWithNotes,
+  readLibraryFile,
+  writePicture,
+} from '../../../support/seeding';
 import {restartStore} from '../../../support/test_store';
 
 const CHECKLIST_HTML =
@@ -38,7 +43,7 @@ async function receiveNote(fetchPath) {
     startSignedInStore({backend: createObservedBackend(fetchPath)});
   [sender, recipient] = await Promise.all([startDevice(), startDevice()]);
   picture = await writePicture(sender);
-  const {noteIds} = await addFolder(sender, [
+  const {noteIds} = await addFolderWithNotes(sender, [
     {
       ...NOTE_FIELDS,
       bodyHtml: CHECKLIST_HTML + picture.html,
@@ -47,7 +52,7 @@ async function receiveNote(fetchPath) {
   ]);
   [sentNoteId] = noteIds;
   await sendNote(sender, sentNoteId, recipient.online.account.handle);
-  folderId = (await addFolder(recipient)).folderId;
+  folderId = await addFolder(recipient);
   transferId = (await listInbox(recipient))[0].id;
 }
 
@@ -115,8 +120,7 @@ describe('importing', () => {
     await importTransfer();
     recipient = await restartStore(recipient);
     const [{attachments}] = await listImportedNotes();
-    const path = recipient.library.getFilePath(attachments[0].fileUri);
-    expect(Buffer.from(await recipient.services.files.readBytes(path))).toEqual(
+    expect(await readLibraryFile(recipient, attachments[0].fileUri)).toEqual(
       picture.bytes,
     );
   });
@@ -136,16 +140,14 @@ describe('importing', () => {
   test('a queued status is dropped if the sender’s account is deleted', async () => {
     recipient.services.backend.setFault('network-error', /status$/);
     await importTransfer();
-    await sender.online.account.deleteAccount(PASSWORD);
+    await sender.online.account.deleteAccount(ACCOUNT_PASSWORD);
     recipient.services.backend.setFault('succeed');
     await recipient.online.outbox.deliverAll();
     expect(await recipient.online.outbox.fetchResult()).toEqual([]);
   });
 
   test('a full disk leaves the note in the Inbox', async () => {
-    jest
-      .spyOn(recipient.services.files, 'writeBytes')
-      .mockRejectedValue(new Error('ENOSPC'));
+    failFileWrites(recipient.services.files);
     await importTransfer();
     expect(recipient.toasts.current.message).toMatch('storage is full');
     expect(await listInbox(recipient)).toHaveLength(1);

@@ -1,16 +1,15 @@
 import {updateNote} from '../../../../src/db/note_updates';
 import {BYTES_PER_MEGABYTE} from '../../../../src/rules/limits';
+import {ACCOUNT_PASSWORD} from '../../../server/support/credentials.mjs';
 import {
-  addFolder,
   listInbox,
-  PASSWORD,
   sendNote,
   setUpServer,
   signUp,
   startSignedInStore,
   waitUntilIdle,
-  writePicture,
 } from '../../../support/online';
+import {addFolderWithNotes, writePicture} from '../../../support/seeding';
 import {restartStore} from '../../../support/test_store';
 
 setUpServer();
@@ -27,7 +26,7 @@ beforeEach(async () => {
     startSignedInStore(),
   ]);
   backend = sender.services.backend;
-  const folder = await addFolder(sender, [{title: 'Trip'}]);
+  const folder = await addFolderWithNotes(sender, [{title: 'Trip'}]);
   folderId = folder.folderId;
   noteId = folder.noteIds[0];
 });
@@ -150,7 +149,7 @@ test('the queue resumes when its user signs in again', async () => {
   const {handle} = account;
   await sendUnderFault('network-error');
   await account.signOut();
-  await account.signIn({handle, password: PASSWORD});
+  await account.signIn({handle, password: ACCOUNT_PASSWORD});
   await waitUntilIdle(sender);
   expect(await listReceivedTitles()).toEqual(['Trip']);
 });

@@ -1,16 +1,16 @@
 import {getNote} from '../../../../src/db/note_records';
 import {updateNote} from '../../../../src/db/note_updates';
+import {ACCOUNT_PASSWORD} from '../../../server/support/credentials.mjs';
 import {
   addPickedFolder,
   connectStandIn,
   listLinkStates,
-  PASSWORD,
   setUpServer,
   signUp,
   startSignedInStore,
   waitUntilIdle,
-  writePicture,
 } from '../../../support/online';
+import {writePicture} from '../../../support/seeding';
 import {startStore} from '../../../support/test_store';
 
 setUpServer();
@@ -186,7 +186,7 @@ describe('changing account', () => {
     const otherPhone = await startStore({backend: store.services.backend});
     await otherPhone.online.account.signIn({
       handle: store.online.account.handle,
-      password: PASSWORD,
+      password: ACCOUNT_PASSWORD,
     });
     await waitUntilIdle(otherPhone);
     const otherRemote = await connectStandIn(otherPhone, 'google');

@@ -4,14 +4,13 @@ import {updateNote} from '../../../../src/db/note_updates';
 import {BYTES_PER_MEGABYTE} from '../../../../src/rules/limits';
 import {formatSyncResult} from '../../../../src/rules/sync_result';
 import {
-  addFolder,
   addPickedFolder,
   createObservedBackend,
   listLinkStates,
   startSignedInStore,
   waitUntilIdle,
-  writePicture,
 } from '../../../support/online';
+import {addFolderWithNotes, writePicture} from '../../../support/seeding';
 import {createEntitlements} from '../../../support/services/backup';
 import {restartStore} from '../../../support/test_store';
 
@@ -55,7 +54,7 @@ describe('in Full', () => {
   beforeEach(() => connectStore());
 
   test('only the live notes of picked folders are sent', async () => {
-    await addFolder(store, toNotes(['Not picked']));
+    await addFolderWithNotes(store, toNotes(['Not picked']));
     const {noteIds} = await addPickedFolder(
       store,
       toNotes(['Trashed', 'Live']),

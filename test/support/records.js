@@ -1,3 +1,9 @@
+export const FOLDER_FIELDS = {name: 'Work', color: '#2F6BD0', icon: 'folder'};
+
+export function buildAnniversary(fields) {
+  return {isLunar: false, isLeapMonth: false, remindDaysBefore: 0, ...fields};
+}
+
 /** Returns an attachment row whose files are named after its `id`. */
 export function buildAttachment(id, fields) {
   return {
