@@ -1,5 +1,6 @@
 // Makes the browser arbitrate between gestures as a phone does: a drag is not
-// also a tap, and a long press is neither a scroll nor a context menu.
+// also a tap, and a long press is not a scroll, a context menu or a tap on the
+// sheet that it opened.
 const TOUCH_SLOP = 10;
 const LONG_PRESS_MS = 300;
 
@@ -9,8 +10,8 @@ function listen(type, listener) {
   window.addEventListener(type, listener, {capture: true, passive: false});
 }
 
-listen('pointerdown', ({clientX, clientY, timeStamp}) => {
-  press = {clientX, clientY, timeStamp, dragDelay: null};
+listen('pointerdown', ({clientX, clientY, target, timeStamp}) => {
+  press = {clientX, clientY, target, timeStamp, dragDelay: null};
 });
 
 listen('pointermove', ({buttons, clientX, clientY, timeStamp}) => {
@@ -30,9 +31,17 @@ listen('touchmove', event => {
   }
 });
 
+/** A touch's click goes to whatever is under the finger when it lifts. */
+function isRetargeted({target, timeStamp}) {
+  return (
+    timeStamp - press.timeStamp > LONG_PRESS_MS &&
+    !target.contains(press.target)
+  );
+}
+
 listen('click', event => {
   const isPointerClick = event.detail > 0;
-  if (isPointerClick && press.dragDelay !== null) {
+  if (isPointerClick && (press.dragDelay !== null || isRetargeted(event))) {
     event.stopPropagation();
   }
 });

@@ -40,7 +40,7 @@ export function ReorderableList({
   onLongPress,
   ...listProps
 }) {
-  const {gesture, drag, draggedRowTop} = useDragReorder({
+  const {gesture, drag, draggedRowTop, handleScroll} = useDragReorder({
     listRef,
     rowCount: reorderableCount,
     onReorder,
@@ -58,6 +58,7 @@ export function ReorderableList({
           {...LIST_DEFAULTS}
           ref={listRef}
           data={data}
+          onScroll={handleScroll}
           renderItem={info => (
             <Animated.View style={drag && getShiftStyle(drag, info.index)}>
               {renderItem(info)}

@@ -1,47 +1,12 @@
-import clamp from 'lodash/clamp';
 import {useEffect, useRef, useState} from 'react';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import {useStores} from '../hooks/use_stores';
+import {createListViewport} from './list_viewport';
 
 const LONG_PRESS_MS = 300;
 const MAX_STATIONARY_DISTANCE = 8;
-const AUTO_SCROLL_ZONE = 64;
-const MAX_AUTO_SCROLL_STEP = 16;
-
-/** Binary-searches the first `rowCount` rows for the one at viewport `y`. */
-function findRowIndex(list, rowCount, y) {
-  let low = 0;
-  let high = rowCount - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (getRowFrame(list, middle).top <= y) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
-}
-
-function getRowFrame(list, index) {
-  const {y, height} = list.getLayout(index);
-  const top =
-    y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  return {top, height};
-}
-
-function scrollNearEdge(list, y) {
-  const zoneEnd = list.getWindowSize().height - AUTO_SCROLL_ZONE;
-  const overshoot = y - clamp(y, AUTO_SCROLL_ZONE, zoneEnd);
-  if (overshoot !== 0) {
-    const step =
-      clamp(overshoot / AUTO_SCROLL_ZONE, -1, 1) * MAX_AUTO_SCROLL_STEP;
-    const offset = Math.max(0, list.getAbsoluteLastScrollOffset() + step);
-    list.scrollToOffset({offset, animated: false});
-  }
-}
 
 /**
  * Long-press dragging over a FlashList, with one gesture for the whole list so
@@ -49,13 +14,14 @@ function scrollNearEdge(list, y) {
  */
 export function useDragReorder({listRef, rowCount, onReorder, onLongPress}) {
   const {haptics} = useStores().services;
+  const [viewport] = useState(() => createListViewport(listRef));
   const [drag, setDrag] = useState(null);
   const pointer = useRef({y: 0, grabOffset: 0, hasMoved: false}).current;
   const draggedRowTop = useSharedValue(0);
 
   function startDrag({y}) {
-    const index = findRowIndex(listRef.current, rowCount, y);
-    const {top, height} = getRowFrame(listRef.current, index);
+    const index = viewport.findRowIndex(rowCount, y);
+    const {top, height} = viewport.getRowFrame(index);
     if (y >= top && y <= top + height) {
       Object.assign(pointer, {y, grabOffset: y - top, hasMoved: false});
       draggedRowTop.set(top);
@@ -75,7 +41,7 @@ export function useDragReorder({listRef, rowCount, onReorder, onLongPress}) {
     if (!drag || canceled) {
       return;
     }
-    const toIndex = findRowIndex(listRef.current, rowCount, pointer.y);
+    const toIndex = viewport.findRowIndex(rowCount, pointer.y);
     if (!pointer.hasMoved) {
       onLongPress?.(drag.fromIndex);
     } else if (toIndex !== drag.fromIndex) {
@@ -87,8 +53,8 @@ export function useDragReorder({listRef, rowCount, onReorder, onLongPress}) {
     if (!pointer.hasMoved) {
       return;
     }
-    scrollNearEdge(listRef.current, pointer.y);
-    const toIndex = findRowIndex(listRef.current, rowCount, pointer.y);
+    viewport.scrollNearEdge(pointer.y);
+    const toIndex = viewport.findRowIndex(rowCount, pointer.y);
     setDrag(current =>
       current && current.toIndex !== toIndex ? {...current, toIndex} : current,
     );
@@ -115,5 +81,5 @@ export function useDragReorder({listRef, rowCount, onReorder, onLongPress}) {
     onDeactivate: endDrag,
   });
 
-  return {gesture, drag, draggedRowTop};
+  return {gesture, drag, draggedRowTop, handleScroll: viewport.handleScroll};
 }
