@@ -1,5 +1,6 @@
 import {createNote, duplicateNote} from '../db/note_inserts';
 import {moveNotes} from '../db/note_positions';
+import {changeNoteType} from '../db/note_types';
 import {updateNotes} from '../db/note_updates';
 import {listTags} from '../db/tags';
 import {setTodoDone} from '../db/todos';
@@ -12,7 +13,11 @@ import {BaseModel} from './models/BaseModel';
 
 /** Commands on stored notes, shared by every screen that lists them. */
 export const NoteStore = BaseModel.named('NoteStore').actions(self => {
-  function announceNextOccurrence(nextNote) {
+  function buildReopenAction(noteId) {
+    return {label: 'Undo', onPress: () => self.setDone({id: noteId}, false)};
+  }
+
+  function announceNextOccurrence(noteId, nextNote) {
     const {app, toasts} = self.root;
     const skipAction = {
       label: 'Skip to today',
@@ -21,8 +26,19 @@ export const NoteStore = BaseModel.named('NoteStore').actions(self => {
     };
     toasts.show(
       `Next due: ${formatWallClock(nextNote.dueAt, app.now)}`,
-      getDatePart(nextNote.dueAt) < app.today ? skipAction : undefined,
+      getDatePart(nextNote.dueAt) < app.today
+        ? skipAction
+        : buildReopenAction(noteId),
     );
+  }
+
+  async function storeDone(noteId, done, offersUndo) {
+    const nextNote = await setTodoDone(self.db, noteId, done);
+    if (nextNote) {
+      announceNextOccurrence(noteId, nextNote);
+    } else if (done && offersUndo) {
+      self.root.toasts.show('To-do done', buildReopenAction(noteId));
+    }
   }
 
   const getIds = notes => notes.map(note => note.id);
@@ -43,17 +59,18 @@ export const NoteStore = BaseModel.named('NoteStore').actions(self => {
       return reportFailure(updateNotes(self.db, getIds(notes), changes));
     },
 
+    changeType(note, type) {
+      return reportFailure(changeNoteType(self.db, note.id, type));
+    },
+
     duplicateNote(note) {
       return reportFailure(duplicateNote(self.db, note.id));
     },
 
-    setDone(note, done) {
+    /** `offersUndo` is for lists that drop a to-do once it is done. */
+    setDone(note, done, {offersUndo = false} = {}) {
       self.services.haptics.trigger('selection');
-      return reportFailure(
-        setTodoDone(self.db, note.id, done).then(
-          nextNote => nextNote && announceNextOccurrence(nextNote),
-        ),
-      );
+      return reportFailure(storeDone(note.id, done, offersUndo));
     },
 
     moveNotes(notes, folderId) {

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {buildTypeFields, NOTE_TYPE_LABELS} from '../../rules/note_types';
+import {NOTE_TYPE_LABELS} from '../../rules/note_types';
 import {formatCount} from '../../utils/format_count';
 import {useStores} from '../hooks/use_stores';
 import {ConfirmSheet} from '../sheets/confirm_sheet';
@@ -54,10 +54,7 @@ function createNoteCommands({folders, notes: noteStore, sheets, toasts}) {
           confirmLabel: 'Change type',
         }));
       if (isConfirmed) {
-        await noteStore.updateNotes(
-          [note],
-          buildTypeFields(type, note.diaryDate),
-        );
+        await noteStore.changeType(note, type);
       }
     },
   };

@@ -19,7 +19,7 @@ export function useNoteMenu() {
     (note, extraItems = []) => {
       const typeItems = buildNoteTypeItems(
         type => commands.changeType(note, type),
-        note.type,
+        note.type === 'quick' ? 'memo' : note.type,
       );
       return openMenu(getDisplayTitle(note), [
         ...extraItems,
