@@ -49,6 +49,20 @@ test('Today lists overdue to-dos across folders', async ({page}) => {
   await expectScreenOrder(page.getByRole('checkbox'), ['Bins', 'Invoice']);
 });
 
+test('Undo brings back a to-do that was checked off in Today', async ({
+  page,
+}) => {
+  await seedFolder(page, {name: 'House'}, [
+    {title: 'Bins', dueAt: '2020-01-01'},
+  ]);
+  await page.getByRole('button', {name: 'Today 1 overdue'}).click();
+  await page.getByRole('checkbox', {name: 'Bins'}).click();
+  await page.getByText('All done').waitFor();
+  await getButton(page, 'Undo').click();
+
+  await expect(page.getByRole('checkbox', {name: 'Bins'})).not.toBeChecked();
+});
+
 test('Undo brings back a deleted folder with its notes', async ({page}) => {
   await seedFolder(page, {name: 'Work'}, [{title: 'Plan'}]);
   await longPress(getFolderCard(page, 'Work'));

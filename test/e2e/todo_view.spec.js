@@ -86,3 +86,24 @@ test('a to-do added to a long list scrolls into view', async ({page}) => {
 
   await expect(getNoteCell(page, 'Newest')).toBeInViewport();
 });
+
+test('a long press finds its row after a to-do was added to a short list', async ({
+  page,
+}) => {
+  await openTodos(page, 3);
+  await page.getByLabel('Add a to-do').fill('Task 3\n');
+  const touch = await startTouch(getNoteCell(page, 'Task 3'));
+  await touch.hold();
+  await touch.release();
+
+  await expect(page.getByRole('heading', {name: 'Task 3'})).toBeVisible();
+});
+
+test('selecting hides the checkboxes that complete a to-do', async ({page}) => {
+  await openTodos(page, 2);
+  await getButton(page, 'More').click();
+  await getButton(page, 'Select notes').click();
+  await page.getByRole('heading', {name: '0 selected'}).waitFor();
+
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+});

@@ -11,6 +11,7 @@ export const TodoRow = observer(function TodoRow({
   isFirst,
   isLast,
   isDraggable,
+  offersUndo,
   onOpenMenu,
 }) {
   const noteStyle = useNoteStyle(note);
@@ -20,6 +21,7 @@ export const TodoRow = observer(function TodoRow({
         note={note}
         noteStyle={noteStyle}
         isDraggable={isDraggable}
+        offersUndo={offersUndo}
         onOpenMenu={onOpenMenu}>
         <NoteTitle
           note={note}

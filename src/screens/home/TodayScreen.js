@@ -25,6 +25,7 @@ export const TodayScreen = observer(function TodayScreen() {
             folderName={folders.getFolder(item.folderId)?.name}
             isFirst={index === 0}
             isLast={index === lastIndex}
+            offersUndo
             onOpenMenu={openNoteMenu}
           />
         )}
