@@ -36,6 +36,7 @@ const PATTERNS = {
   priority: createPattern('!{1,3}(?!!)'),
 };
 
+const FINAL_TAG_PATTERN = /(?:^| )#([\p{L}\p{M}\p{N}_-]*)$/u;
 const TIME_RANGE_PATTERN = createPattern(TIME_RANGE);
 
 /**
@@ -102,6 +103,16 @@ export function findChips(typedText, now, ignoredKeys = []) {
     priorityPhrase &&
       createChip('priority', priorityPhrase.text.length, [priorityPhrase]),
   ].filter(Boolean);
+}
+
+/** Returns what follows the "#" of a tag at the end of `text`, or null. */
+export function findTagPrefix(text) {
+  return normalizeForMatching(text).match(FINAL_TAG_PATTERN)?.[1] ?? null;
+}
+
+/** The Tags sheet also accepts tags that a "#" phrase cannot express. */
+export function isTypableTag(tag) {
+  return findPhrases(`#${tag}`, 'tag')[0]?.text === `#${tag}`;
 }
 
 /** Splits `text` into `{text, isMarked}` segments at the chips' phrases. */

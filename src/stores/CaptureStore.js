@@ -64,6 +64,14 @@ export const CaptureStore = CaptureDraft.named('CaptureStore')
   .actions(self => {
     const autosave = createAutosave(self.storeNote, self.setSaveError);
 
+    /** The Lock screen has no folder count that would show the new memo. */
+    function confirmHiddenMemo() {
+      const {locks, toasts} = self.root;
+      if (self.stored_note && locks.is_app_locked) {
+        toasts.show(self.is_todo ? 'To-do saved' : 'Memo saved');
+      }
+    }
+
     function reopenUnsavedMemo() {
       const {locks, toasts} = self.root;
       self.is_open = !locks.is_app_locked && !locks.isLocked(self.folder_id);
@@ -117,6 +125,7 @@ export const CaptureStore = CaptureDraft.named('CaptureStore')
 
       close: flow(function* () {
         if (yield self.save()) {
+          confirmHiddenMemo();
           self.discardDraft();
         }
         self.is_open = false;

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CENTERED_COLUMN, GAP, MARGIN, TYPOGRAPHY} from '../../theme/tokens';
 import {Button} from '../controls/button';
@@ -7,25 +8,39 @@ import {Icon} from '../controls/icon';
 import {TextInput} from '../controls/text_input';
 import {Card} from '../layout/card';
 import {CaptureChips} from './capture_chips';
+import {TagSuggestions} from './tag_suggestions';
 
 /** The input is multiline so that pasted line breaks reach the TodoEntry. */
 export const AddTodoRow = observer(function AddTodoRow({entry, color}) {
+  const inputRef = useRef(null);
+
+  function completeTag(tag) {
+    entry.completeTag(tag);
+    inputRef.current.focus();
+  }
+
   return (
     <View style={styles.container}>
       <Card>
-        {entry.chips.length > 0 && (
-          <View style={styles.chips}>
-            <CaptureChips chips={entry.chips} onRemove={entry.ignoreChip} />
-          </View>
-        )}
+        <View style={styles.chips}>
+          <CaptureChips chips={entry.chips} onRemove={entry.ignoreChip} />
+          {entry.tag_prefix !== null && (
+            <TagSuggestions
+              prefix={entry.tag_prefix}
+              chips={entry.chips}
+              inkColor={color}
+              onChoose={completeTag}
+            />
+          )}
+        </View>
         <View style={styles.row}>
           <Icon icon={Plus} color={color} />
           <TextInput
+            ref={inputRef}
             isInline
             aria-label="Add a to-do"
             placeholder="Add a to-do"
             multiline
-
             value={entry.text}
             onChangeText={entry.setText}
             style={styles.input}

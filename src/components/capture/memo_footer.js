@@ -10,6 +10,7 @@ import {createThemedStyles, useTheme} from '../hooks/use_theme';
 import {useWindowLayout} from '../hooks/use_window_layout';
 import {FolderPickerSheet} from '../sheets/folder_picker_sheet';
 import {CaptureChips} from './capture_chips';
+import {TagSuggestions} from './tag_suggestions';
 
 export const MemoFooter = observer(function MemoFooter({
   paperColor,
@@ -23,6 +24,11 @@ export const MemoFooter = observer(function MemoFooter({
 
   function toggleTodo() {
     capture.toggleTodo();
+    onOptionChange();
+  }
+
+  function completeTag(tag) {
+    capture.completeTag(tag);
     onOptionChange();
   }
 
@@ -51,6 +57,14 @@ export const MemoFooter = observer(function MemoFooter({
           baseColor={paperColor}
           onPress={toggleTodo}
         />
+        {capture.tag_prefix !== null && !locks.is_app_locked && (
+          <TagSuggestions
+            prefix={capture.tag_prefix}
+            chips={capture.chips}
+            inkColor={onSticky}
+            onChoose={completeTag}
+          />
+        )}
         <CaptureChips
           chips={capture.chips}
           inkColor={onSticky}

@@ -4,10 +4,13 @@ import {
   buildTodoFields,
   getTitleLine,
 } from '../../rules/capture';
-import {findChips} from '../../rules/capture_chips';
+import {findChips, findTagPrefix} from '../../rules/capture_chips';
 import {BaseModel} from './BaseModel';
 
-/** The text of a capture field, and the chips that are parsed from it. */
+/**
+ * The text of a capture field, and the chips that are parsed from it. A derived
+ * model defines `setText(text)`.
+ */
 export const CaptureDraft = BaseModel.named('CaptureDraft')
   .volatile(() => ({text: '', is_todo: true, ignored_keys: []}))
   .views(self => ({
@@ -19,6 +22,12 @@ export const CaptureDraft = BaseModel.named('CaptureDraft')
             self.ignored_keys,
           )
         : [];
+    },
+    /** The start of the tag that is being typed at the end of the title, or null. */
+    get tag_prefix() {
+      const isTypingTitle =
+        self.is_todo && self.text === getTitleLine(self.text);
+      return isTypingTitle ? findTagPrefix(self.text) : null;
     },
     buildFields(text, isTodo = self.is_todo) {
       return isTodo
@@ -36,6 +45,10 @@ export const CaptureDraft = BaseModel.named('CaptureDraft')
         self.root.toasts.show(BODY_TOO_LARGE_MESSAGE);
       }
       return !isTooLarge;
+    },
+    completeTag(tag) {
+      const prefixStart = self.text.length - self.tag_prefix.length;
+      self.setText(`${self.text.slice(0, prefixStart)}${tag} `);
     },
     ignoreChip(chip) {
       self.ignored_keys = [

@@ -60,7 +60,11 @@ export const TodoEntry = CaptureDraft.named('TodoEntry')
       if (!self.checkSize(text)) {
         return;
       }
-      self.text = text;
+      // Enter with the caret inside the text stores it as one to-do.
+      const isEnterKey = text.replace('\n', '') === self.text;
+      if (!isEnterKey) {
+        self.text = text;
+      }
       if (splitLines(text).length > 1) {
         self.submitted_text = nativeText;
         self.submit();

@@ -63,6 +63,31 @@ test('turning To-do off restores the typed words', async () => {
   ]);
 });
 
+test.each([
+  ['Gym #he', 'he'],
+  ['Gym #', ''],
+  ['Gym #health ', null],
+  ['Learn C#', null],
+  ['Gym\n#he', null],
+])('the tag being typed in the to-do %j is %j', (text, expectedPrefix) => {
+  capture.open({text, isTodo: true});
+  expect(capture.tag_prefix).toBe(expectedPrefix);
+});
+
+test('a suggested tag replaces the one being typed', () => {
+  capture.open({text: 'Gym #He', isTodo: true});
+  capture.completeTag('health');
+  expect(capture.text).toBe('Gym #health ');
+});
+
+test('a memo from the Lock screen is confirmed', async () => {
+  await store.locks.setPasscode(APP_SCOPE, PASSCODE);
+  await store.locks.endSession();
+  capture.setText('Pay rent');
+  await capture.close();
+  expect(store.toasts.current.message).toBe('Memo saved');
+});
+
 test('choosing a locked folder after a save moves the memo there', async () => {
   const folderId = await createTestFolder(store.db, {passcodeHash: 'hash'});
   capture.setText('Pay rent');

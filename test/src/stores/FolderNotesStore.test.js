@@ -49,6 +49,11 @@ test('text that the native field reports again is not stored twice', async () =>
   expect(entry.text).toBe('x');
 });
 
+test('Enter in the middle of the text stores one to-do', async () => {
+  ['Buy oat milk', 'Buy oat\n milk'].forEach(text => entry.setText(text));
+  expect(await waitForTitles(1)).toEqual(['Buy oat milk']);
+});
+
 test('the same to-do can be entered twice', async () => {
   ['Milk\n', 'Milk\n'].forEach(text => entry.setText(text));
   expect(await waitForTitles(2)).toEqual(['Milk', 'Milk']);
