@@ -199,3 +199,23 @@ test('Lite explains a Full background and keeps the chosen one', async ({
 
   await expect(getRadio(page, 'Picnic')).toBeChecked();
 });
+
+test('a folder can follow the default font and background again', async ({
+  page,
+}) => {
+  await chooseStyle(page, {Font: 'Lora', Background: 'Blueprint'});
+  await getButton(page, 'Save').click();
+  await longPress(getFolderCard(page, 'Travel'));
+  await getButton(page, 'Edit folder').click();
+  await openTab(page, 'Font');
+  await getButton(page, 'Use the default font').click();
+  await openTab(page, 'Background');
+  await getButton(page, 'Use the default background').click();
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() =>
+      page.evaluate(() => window.tuckleaf.store.folders.active[0].toJSON()),
+    )
+    .toMatchObject({font: null, themeId: null});
+});

@@ -23,7 +23,8 @@ const TABS_BY_FIELD = {
 /**
  * Edits the style `fields` of a folder, of notes or of the default style, with a
  * tab for each in that order. `itemStyle` is a useItemStyle result, and nothing
- * is checked in `mixedFields`. `onChange` receives the changed fields.
+ * is checked in `mixedFields`. `onChange` receives the changed fields, and
+ * `renderFooter` the field of the open tab.
  */
 export function StylePicker({
   fields,
@@ -31,6 +32,7 @@ export function StylePicker({
   mixedFields = [],
   canUsePhoto = true,
   preview,
+  renderFooter,
   onChange,
 }) {
   const {contentWidth, isShort, isWide} = useWindowLayout();
@@ -98,6 +100,7 @@ export function StylePicker({
             onChange={fontSize => onChange({fontSize})}
           />
         )}
+        {renderFooter?.(field)}
       </View>
     </View>
   );
