@@ -86,8 +86,13 @@ export const EditorStore = BaseModel.named('EditorStore')
         other => other !== session,
       );
       self.page.showSession();
-      const shouldFocus = self.target.shouldFocus || isBlankNote(session.text);
-      if (shouldFocus && !session.note.readOnly) {
+      const {anniversary, dueAt, readOnly} = session.note;
+      const isBlank = isBlankNote(session.text);
+      // The first words typed for a calendar item are its name, not its body.
+      if (isBlank && (dueAt || anniversary)) {
+        self.page.runCommand('selectTitle');
+      }
+      if ((self.target.shouldFocus || isBlank) && !readOnly) {
         self.page.runCommand('focus');
       }
     }

@@ -4,7 +4,7 @@ import {
   goToMonth,
   openAppAtNoon,
 } from './support/calendar';
-import {getTitle, openNote} from './support/editor';
+import {getEditor, getTitle, openNote} from './support/editor';
 import {
   expect,
   getFolderCard,
@@ -19,10 +19,14 @@ test.beforeEach(async ({page}) => {
   await openTab(page, 'Calendar');
 });
 
-async function addToDay(page, kindLabel, title) {
+async function startOnDay(page, kindLabel) {
   await getButton(page, 'Add to this day').click();
   await getButton(page, kindLabel).click();
   await page.getByRole('radio', {name: 'Quick Memos'}).click();
+}
+
+async function addToDay(page, kindLabel, title) {
+  await startOnDay(page, kindLabel);
   await getTitle(page).click();
   await page.keyboard.type(title);
 }
@@ -57,6 +61,14 @@ test('a to-do added to a day is listed there, and opens', async ({page}) => {
   await getButton(page, 'Back').click();
   await openNote(page, 'Dentist');
   await expect(getButton(page, 'Due date: Wed 20 Jan')).toBeVisible();
+});
+
+test('a to-do added to a day starts in its title', async ({page}) => {
+  await startOnDay(page, 'To-do');
+  await expect(getEditor(page)).toBeFocused();
+  await page.keyboard.type('Dentist');
+
+  await expect(getTitle(page)).toHaveText('Dentist');
 });
 
 test('a diary entry’s date, mood and weather show in the Calendar and the Diary view', async ({

@@ -86,3 +86,23 @@ test('changing a memo to a to-do gives it a checkbox', async ({page}) => {
 
   await expectScreenOrder(page.getByRole('checkbox'), ['Alpha']);
 });
+
+test('a note moves to a folder that is made in the picker', async ({page}) => {
+  await openSeededFolder(page, {}, NOTES);
+  await longPress(getNoteCell(page, 'Alpha'));
+  await getButton(page, 'Move').click();
+  await getButton(page, 'New folder').click();
+  await page.getByLabel('Name', {exact: true}).fill('Archive');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Archive, 1 note')).toBeVisible();
+});
+
+test('the first line of a note without a title wraps', async ({page}) => {
+  const line =
+    'We walked along the river until the rain came, and then ran home';
+  await openSeededFolder(page, {view: 'diary'}, [{bodyHtml: `<p>${line}</p>`}]);
+
+  await expect(page.getByText(line)).toHaveCSS('-webkit-line-clamp', '3');
+});

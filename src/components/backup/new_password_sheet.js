@@ -22,6 +22,7 @@ export function NewPasswordSheet() {
       <PasswordField
         form={form}
         label="Backup password"
+        autoFocus
         autoComplete="new-password"
         enterKeyHint="next"
         onSubmitEditing={() => confirmationRef.current.focus()}

@@ -24,6 +24,7 @@ export function PasswordSheet({onSubmit}) {
       <PasswordField
         form={form}
         label="Backup password"
+        autoFocus
         onSubmitEditing={form.submitForm}
       />
       <Button

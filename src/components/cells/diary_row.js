@@ -55,7 +55,11 @@ export const DiaryRow = observer(function DiaryRow({
               <View style={styles.body}>
                 <View style={styles.row}>
                   <View style={styles.fill}>
-                    <NoteTitle note={note} noteStyle={noteStyle} />
+                    <NoteTitle
+                      note={note}
+                      noteStyle={noteStyle}
+                      numberOfLines={note.title ? 1 : 3}
+                    />
                   </View>
                   <DiaryIcons
                     mood={note.mood}

@@ -21,7 +21,11 @@ export const NoteRow = observer(function NoteRow({note, onOpenMenu}) {
         noteStyle={noteStyle}
         onOpenMenu={onOpenMenu}
         trailing={<CoverImage note={note} style={styles.cover} />}>
-        <NoteTitle note={note} noteStyle={noteStyle} />
+        <NoteTitle
+          note={note}
+          noteStyle={noteStyle}
+          numberOfLines={note.title ? 1 : 3}
+        />
         <NotePreview noteStyle={noteStyle} numberOfLines={2}>
           {getSingleLinePreview(note)}
         </NotePreview>

@@ -34,6 +34,7 @@ function defineAction(createCommand) {
 /** These scroll to the selection afterwards. */
 const CARET_COMMANDS = {
   focus: ({view}) => view.hasFocus() || view.focus(),
+  selectTitle: editor => editor.commands.setTextSelection(1),
   undo: editor => editor.commands.undo(),
   redo: editor => editor.commands.redo(),
   cut(editor) {

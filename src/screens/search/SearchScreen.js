@@ -1,7 +1,8 @@
+import {useFocusEffect} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {observer} from 'mobx-react';
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SearchHit} from '../../components/cells/search_hit';
 import {SearchField} from '../../components/controls/search_field';
@@ -34,6 +35,7 @@ const NO_MATCHES_STATE = (
 export const SearchScreen = observer(function SearchScreen() {
   const {folders, search} = useStores();
   const openNoteMenu = useNoteMenu();
+  const inputRef = useRef(null);
   const listRef = useRef(null);
   const lastIndex = search.rows.length - 1;
   useLiveQuery(search);
@@ -42,11 +44,19 @@ export const SearchScreen = observer(function SearchScreen() {
     () => listRef.current.scrollToTop(),
     [search.text, search.chosen_tags],
   );
+  useFocusEffect(
+    useCallback(() => {
+      if (!search.has_searched) {
+        inputRef.current.focus();
+      }
+    }, [search]),
+  );
 
   return (
     <Screen header={<TabHeader title="Search" />}>
       <View style={CENTERED_COLUMN}>
         <SearchField
+          ref={inputRef}
           label="Search notes"
           value={search.text}
           onChangeText={search.setText}

@@ -22,6 +22,7 @@ export async function enterPassword(page, password = PASSWORD) {
 }
 
 export async function choosePassword(page) {
+  await expect(page.getByLabel('Backup password')).toBeFocused();
   await page.getByLabel('Repeat password').fill(PASSWORD);
   await enterPassword(page);
 }
