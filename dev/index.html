@@ -18,11 +18,19 @@
         display: flex;
         overflow: hidden;
       }
+      /* As in Yoga, a long word does not widen its Text, and icons do not shrink. */
+      :where([dir='auto']) {
+        min-width: 0;
+      }
+      svg {
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
     <script type="module" src="./touch_behavior.js"></script>
+    <script type="module" src="./dialog_semantics.js"></script>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

@@ -1,11 +1,12 @@
 import {format} from 'date-fns/format';
 import {formatCount} from '../utils/format_count';
+import {quoteName} from './text_direction';
 import {countDaysBetween, toWallDate} from './wall_clock';
 
 const MAX_LISTED_NAMES = 10;
 
 function formatNames(names) {
-  const quotedNames = names.slice(0, MAX_LISTED_NAMES).map(name => `“${name}”`);
+  const quotedNames = names.slice(0, MAX_LISTED_NAMES).map(quoteName);
   const unlistedCount = names.length - quotedNames.length;
   return (
     quotedNames.join(', ') +

@@ -6,6 +6,7 @@ import {
   importArchive,
   openBackupScreen,
 } from './support/backup';
+import {restartWithNewerSchema} from './support/failures';
 import {
   expect,
   getButton,
@@ -107,10 +108,7 @@ test('a library that does not open can be replaced by a backup', async ({
   page,
 }) => {
   const zipPath = await exportArchive(page);
-  await page.evaluate(() =>
-    window.tuckleaf.store.db.query('PRAGMA user_version = 99'),
-  );
-  await page.reload();
+  await restartWithNewerSchema(page);
 
   await chooseFiles(page, getButton(page, 'Restore a backup'), zipPath);
   await getRow(page, 'Replace').click();

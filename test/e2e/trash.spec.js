@@ -11,7 +11,7 @@ test.beforeEach(async ({page}) => {
 });
 
 test('one note can be restored from a deleted folder', async ({page}) => {
-  await page.getByText('Folder with 2 notes · 30 days left').click();
+  await page.getByText('30 days left · Folder with 2 notes').click();
   await getButton(page, 'Restore Plan').click();
   await expect(getButton(page, 'Restore Budget')).toBeVisible();
   await openTab(page, 'Home');

@@ -43,6 +43,8 @@ export function EditorHost({html, onLoad, onMessage, ref}) {
     <iframe
       ref={frameRef}
       title="Note editor"
+      // Otherwise react-native-web sets -1 when a closing sheet restores the focus.
+      tabIndex={0}
       srcDoc={html}
       style={FRAME_STYLE}
       onLoad={connectPage}

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {quoteName} from '../../rules/text_direction';
 import {TOUCH_TARGET} from '../../theme/tokens';
 import {Text} from '../controls/text';
 import {Touchable} from '../controls/touchable';
@@ -16,7 +17,7 @@ export function ForgotPasscodeButton({scope, color}) {
   async function offerRestore() {
     const name = folders.getFolder(scope)?.name;
     const outcome = name
-      ? `“${name}” waits in Trash, still locked,`
+      ? `${quoteName(name)} waits in Trash, still locked,`
       : 'The notes here now wait under Earlier libraries, still locked,';
     const isConfirmed = await sheets.open(ConfirmSheet, {
       title: LABEL,

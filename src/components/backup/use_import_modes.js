@@ -1,5 +1,6 @@
 import {APP_SCOPE} from '../../db/gate';
 import {formatMergeResult} from '../../rules/backup_labels';
+import {quoteName} from '../../rules/text_direction';
 import {useStores} from '../hooks/use_stores';
 import {usePasscodePrompts} from '../locks/use_passcode_prompts';
 import {useBackupTask} from './use_backup_task';
@@ -95,7 +96,7 @@ export function useImportModes() {
           }),
         ));
       if (folderId) {
-        toasts.show(`“${folderCopy.name}” restored from the backup`);
+        toasts.show(`${quoteName(folderCopy.name)} restored from the backup`);
       }
     },
   };

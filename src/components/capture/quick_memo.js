@@ -53,7 +53,10 @@ export const QuickMemo = observer(function QuickMemo() {
   }
 
   return (
-    <Overlay onRequestClose={saveAndClose} onShow={focusInput}>
+    <Overlay
+      label="Quick Memo"
+      onRequestClose={saveAndClose}
+      onShow={focusInput}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[

@@ -17,6 +17,7 @@ export function ListRow({
   hasChevron,
   isChecked,
   isDestructive,
+  numberOfLines,
   onPress,
   ...props
 }) {
@@ -33,9 +34,13 @@ export function ListRow({
       {icon && <Icon icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
       {leading}
       <View style={styles.labels}>
-        <Text tone={isDestructive ? 'danger' : 'ink'}>{label}</Text>
+        <Text
+          tone={isDestructive ? 'danger' : 'ink'}
+          numberOfLines={numberOfLines}>
+          {label}
+        </Text>
         {Boolean(description) && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" numberOfLines={numberOfLines}>
             {description}
           </Text>
         )}

@@ -24,7 +24,11 @@ export const NoteCard = observer(function NoteCard({note, onOpenMenu}) {
   const hasOnlyTitle = !note.coverUri && !preview;
   return (
     <View style={GRID_CELL_STYLE}>
-      <NoteTouchable note={note} onOpenMenu={onOpenMenu} style={styles.fill}>
+      <NoteTouchable
+        note={note}
+        isTile
+        onOpenMenu={onOpenMenu}
+        style={styles.fill}>
         <Card style={styles.card}>
           <CoverImage note={note} style={styles.cover} />
           <View style={styles.body}>

@@ -20,6 +20,7 @@ export const PhotoTile = observer(function PhotoTile({note, onOpenMenu}) {
     <View style={GRID_CELL_STYLE}>
       <NoteTouchable
         note={note}
+        isTile
         label={getDisplayTitle(note)}
         onOpenMenu={onOpenMenu}>
         <Card style={styles.tile}>

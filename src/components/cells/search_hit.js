@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {formatTimestamp} from '../../rules/date_labels';
 import {getDisplayTitle} from '../../rules/note_preview';
 import {buildSnippet, markMatches} from '../../rules/search_snippets';
+import {isolateText} from '../../rules/text_direction';
 import {GAP} from '../../theme/tokens';
 import {MarkedText} from '../controls/marked_text';
 import {Text} from '../controls/text';
@@ -27,6 +28,7 @@ export const SearchHit = observer(function SearchHit({
   const {background} = noteStyle;
   const terms = search.result_terms;
   const title = getDisplayTitle(note);
+  const folderName = folders.getFolder(note.folderId)?.name ?? '';
   const hasSnippet = ![title, ''].includes(note.plainText.trim());
   const tagText = note.tags.map(tag => ` · #${tag}`).join('');
   return (
@@ -57,7 +59,7 @@ export const SearchHit = observer(function SearchHit({
             variant="caption"
             numberOfLines={1}
             style={{color: background.mutedInk}}>
-            {folders.getFolder(note.folderId)?.name} ·{' '}
+            {isolateText(folderName)} ·{' '}
             {formatTimestamp(note.updatedAt, app.today)}
             <MarkedText
               segments={markMatches(tagText, terms)}

@@ -3,6 +3,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import {StyleSheet, View} from 'react-native';
 import {TRASH_RETENTION_DAYS} from '../../rules/limits';
+import {quoteName} from '../../rules/text_direction';
+import {MARGIN} from '../../theme/tokens';
 import {formatCount} from '../../utils/format_count';
 import {IconButton} from '../controls/icon_button';
 import {useStores} from '../hooks/use_stores';
@@ -38,7 +40,7 @@ export function TrashRow({
   async function confirmPurge() {
     const isConfirmed = await sheets.open(ConfirmSheet, {
       title: 'Delete forever?',
-      message: `“${name}” will be gone for good. This cannot be undone.`,
+      message: `${quoteName(name)} will be gone for good. This can’t be undone.`,
       confirmLabel: 'Delete forever',
       isDestructive: true,
     });
@@ -52,7 +54,8 @@ export function TrashRow({
       <View style={styles.summary}>
         <ListRow
           label={name}
-          description={`${detail} · ${formatTimeLeft(deletedAt, neverExpires)}`}
+          description={`${formatTimeLeft(deletedAt, neverExpires)} · ${detail}`}
+          numberOfLines={2}
           leading={<IconBadge icon={icon} color={color} size={32} />}
           onPress={onOpen}
         />
@@ -77,5 +80,6 @@ export function TrashRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
-  summary: {flex: 1},
+  // The Restore button has its own padding, so it overlaps the row's.
+  summary: {flex: 1, marginRight: -MARGIN},
 });

@@ -15,6 +15,7 @@ export function Chip({
   isSelected,
   inkColor,
   baseColor,
+  maxWidth = '100%',
   onPress,
   onRemove,
   ...props
@@ -25,7 +26,7 @@ export function Chip({
   const backgroundColor = isSelected ? ink : ink + FILL_ALPHA_HEX;
   const Content = onPress ? Touchable : View;
   return (
-    <View style={styles.chip}>
+    <View style={[styles.chip, {maxWidth}]}>
       <View style={[styles.pill, {backgroundColor}]} />
       <Content
         style={[styles.content, onRemove && styles.removableContent]}
@@ -57,7 +58,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  chip: {maxWidth: '100%', minHeight: TOUCH_TARGET, flexDirection: 'row'},
+  chip: {minHeight: TOUCH_TARGET, flexDirection: 'row'},
   // The pill is drawn shorter than the touch target.
   pill: {
     position: 'absolute',

@@ -92,7 +92,13 @@ function describePriority({priority}) {
 }
 
 function describeTags({tags}) {
-  return {name: 'Tags', icon: Hash, Editor: TagsSheet, value: tags.join(', ')};
+  return {
+    name: 'Tags',
+    icon: Hash,
+    Editor: TagsSheet,
+    value: tags.join(', '),
+    maxChipWidth: 160,
+  };
 }
 
 /**

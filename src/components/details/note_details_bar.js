@@ -69,6 +69,7 @@ export const NoteDetailsBar = observer(function NoteDetailsBar({
             key={detail.name}
             label={detail.value}
             icon={detail.icon}
+            maxWidth={detail.maxChipWidth}
             inkColor={detail.isWarning ? background.dangerInk : background.ink}
             {...(!isReadOnly && {
               'aria-label': `${detail.name}: ${detail.value}`,

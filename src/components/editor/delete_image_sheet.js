@@ -4,6 +4,7 @@ import {getAttachmentLabel} from '../../rules/attachments';
 import {ListRow} from '../cells/list_row';
 import {Icon} from '../controls/icon';
 import {useStores} from '../hooks/use_stores';
+import {Card} from '../layout/card';
 import {Sheet} from '../sheets/sheet';
 import {useCloseSheet} from '../sheets/sheet_context';
 
@@ -19,10 +20,12 @@ export function DeleteImageSheet({attachments}) {
           label={getAttachmentLabel(attachment)}
           description={`${index + 1} of ${attachments.length}`}
           leading={
-            <Image
-              source={{uri: library.getFileUrl(attachment.thumbnailUri)}}
-              style={styles.thumbnail}
-            />
+            <Card style={styles.frame}>
+              <Image
+                source={{uri: library.getFileUrl(attachment.thumbnailUri)}}
+                style={styles.thumbnail}
+              />
+            </Card>
           }
           trailing={<Icon icon={Trash} size={20} tone="danger" />}
           onPress={() => closeSheet(attachment.id)}
@@ -33,5 +36,6 @@ export function DeleteImageSheet({attachments}) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: {width: 72, height: 72, marginVertical: 6, borderRadius: 10},
+  frame: {marginVertical: 6, borderRadius: 10},
+  thumbnail: {width: 72, height: 72},
 });

@@ -56,7 +56,9 @@ export const ViewControls = observer(function ViewControls({folder, style}) {
         <View style={styles.sort}>
           <Icon icon={sortReversed ? ArrowDownUp : ArrowUpDown} size={17} />
           {contentWidth >= MIN_WIDTH_FOR_SORT_LABEL && (
-            <Text variant="caption">{SORT_LABELS[sort]}</Text>
+            <Text variant="caption" style={styles.sortLabel}>
+              {SORT_LABELS[sort]}
+            </Text>
           )}
         </View>
       </MenuButton>
@@ -78,4 +80,6 @@ const useStyles = createThemedStyles(theme => ({
     borderRadius: RADIUS.control,
     backgroundColor: theme.overlay,
   },
+  // Fits the longest label, so that a change of view does not move the switcher.
+  sortLabel: {minWidth: 58},
 }));

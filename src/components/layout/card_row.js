@@ -6,7 +6,7 @@ export function CardRow({isFirst, isLast, style, ...props}) {
   return (
     <Card
       style={[
-        !isFirst && styles.joinedTop,
+        isFirst ? styles.first : styles.joinedTop,
         !isLast && styles.joinedBottom,
         style,
       ]}
@@ -16,6 +16,9 @@ export function CardRow({isFirst, isLast, style, ...props}) {
 }
 
 const styles = StyleSheet.create({
+  // Offsets the top border. FlashList ignores a height change of one pixel, so a
+  // row that became the first would otherwise be overlapped by the second.
+  first: {marginTop: -1},
   joinedTop: {
     borderTopWidth: 0,
     borderTopLeftRadius: 0,

@@ -3,13 +3,17 @@ import {GAP} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
 import {createThemedStyles} from '../hooks/use_theme';
+import {useWindowLayout} from '../hooks/use_window_layout';
 
 /** Explains an empty, failed or denied state; children are its buttons. */
 export function EmptyState({icon, illustration, title, message, children}) {
   const styles = useStyles();
+  const {isLandscape, isShort} = useWindowLayout();
+  const hasRoomForIcon = !(isLandscape && isShort);
   return (
     <View style={styles.container}>
-      {illustration ?? (
+      {illustration}
+      {icon && hasRoomForIcon && (
         <View style={styles.iconCircle}>
           <Icon icon={icon} size={28} tone="accent" />
         </View>

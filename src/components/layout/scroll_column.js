@@ -5,14 +5,14 @@ import {CENTERED_COLUMN, MARGIN} from '../../theme/tokens';
 const CARET_CLEARANCE = 72;
 
 /** The scrolling body of a form or settings screen. */
-export function ScrollColumn({children}) {
+export function ScrollColumn(props) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}>
-      {children}
-    </KeyboardAwareScrollView>
+      contentContainerStyle={styles.content}
+      {...props}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
+import {GAP, TOUCH_TARGET} from '../../theme/tokens';
 import {Icon} from '../controls/icon';
 import {Touchable} from '../controls/touchable';
 import {useOpenNote} from '../editor/use_open_note';
@@ -15,7 +16,9 @@ const DRAGGABLE_PROPS = {delayLongPress: 250, onLongPress() {}};
 export const NoteTouchable = observer(function NoteTouchable({
   note,
   isDraggable,
+  isTile,
   onOpenMenu,
+  style,
   children,
   ...props
 }) {
@@ -29,10 +32,16 @@ export const NoteTouchable = observer(function NoteTouchable({
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
+        style={[style, !isTile && styles.selectableRow]}
         onPress={() => folderNotes.toggleSelected(note.id)}
         {...props}>
         {children}
-        <View style={[styles.mark, isSelected && styles.selectedMark]}>
+        <View
+          style={[
+            styles.mark,
+            isTile && styles.tileMark,
+            isSelected && styles.selectedMark,
+          ]}>
           {isSelected && <Icon icon={Check} size={16} tone="onAccent" />}
         </View>
       </Touchable>
@@ -41,6 +50,7 @@ export const NoteTouchable = observer(function NoteTouchable({
 
   return (
     <Touchable
+      style={style}
       onPress={() => openNote({noteId: note.id})}
       onOpenMenu={() => onOpenMenu(note)}
       {...(isDraggable && DRAGGABLE_PROPS)}
@@ -51,6 +61,7 @@ export const NoteTouchable = observer(function NoteTouchable({
 });
 
 const useStyles = createThemedStyles(theme => ({
+  selectableRow: {paddingRight: TOUCH_TARGET},
   mark: {
     position: 'absolute',
     top: 12,
@@ -64,5 +75,6 @@ const useStyles = createThemedStyles(theme => ({
     borderColor: theme.muted,
     backgroundColor: theme.surface,
   },
+  tileMark: {top: -GAP / 2, right: -GAP / 2},
   selectedMark: {borderColor: theme.accent, backgroundColor: theme.accent},
 }));

@@ -7,7 +7,7 @@ import {showKeyboardForAutoFocus} from './show_keyboard';
 const ORIENTATIONS = ['portrait', 'landscape'];
 
 /** The full-screen counterpart of Sheet. Children draw their own background. */
-export function Overlay({onRequestClose, onShow, children}) {
+export function Overlay({label, onRequestClose, onShow, children}) {
   const {isOpen, upperLayer, close} = useContext(SheetContext);
 
   function handleShow() {
@@ -17,6 +17,7 @@ export function Overlay({onRequestClose, onShow, children}) {
 
   return (
     <Modal
+      aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

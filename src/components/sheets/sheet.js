@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useContext, useLayoutEffect, useReducer} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
@@ -17,6 +17,8 @@ import {SheetHeader} from './sheet_header';
 import {showKeyboardForAutoFocus} from './show_keyboard';
 
 const CLOSE_ANIMATION = {duration: 140};
+// In portrait, a tall sheet leaves some backdrop above it to tap.
+const MAX_SCROLL_HEIGHT_RATIO = 0.75;
 const BACKDROP_PROPS = {role: 'button', 'aria-label': 'Close'};
 
 /**
@@ -37,7 +39,8 @@ export const Sheet = observer(function Sheet({
 }) {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
-  const {contentWidth} = useWindowLayout();
+  const {contentWidth, isLandscape} = useWindowLayout();
+  const maxHeight = useWindowDimensions().height * MAX_SCROLL_HEIGHT_RATIO;
   const {index, isOpen, upperLayer, actionSheetRef, close, remove} =
     useContext(SheetContext);
   const maxWidth = Math.min(contentWidth, MAX_COLUMN_WIDTH);
@@ -85,6 +88,7 @@ export const Sheet = observer(function Sheet({
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              style={!isLandscape && {maxHeight}}
               contentContainerStyle={[
                 bottom === 0 && styles.content,
                 contentStyle,
@@ -105,7 +109,8 @@ const useStyles = createThemedStyles(theme => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: theme.surface,
-    boxShadow: RAISED_SHADOW,
+    // The ring separates an undimmed sheet from a note of the same colour.
+    boxShadow: `0 0 0 1px ${theme.line}, ${RAISED_SHADOW}`,
   },
   upperLayer: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
   content: {paddingBottom: MARGIN},

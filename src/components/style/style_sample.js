@@ -12,7 +12,7 @@ const SAMPLE_TEXT =
 export function StyleSample({
   itemStyle: {background, color, font, fontSize, icon},
   title = 'Saturday',
-  text = SAMPLE_TEXT,
+  text,
   showsIcon,
 }) {
   const lineHeight = getLineHeight(fontSize);
@@ -34,7 +34,7 @@ export function StyleSample({
         <Text
           numberOfLines={3}
           style={[getFontStyle(font, {fontSize}), lineStyle]}>
-          {text}
+          {text || SAMPLE_TEXT}
         </Text>
       </View>
     </View>

@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {formatTimestamp} from '../../rules/date_labels';
+import {quoteName} from '../../rules/text_direction';
 import {GAP, MARGIN} from '../../theme/tokens';
 import {formatSize} from '../../utils/format_size';
 import {Button} from '../controls/button';
@@ -28,7 +29,7 @@ export const InboxRow = observer(function InboxRow({transfer}) {
   async function confirmDiscard() {
     const isConfirmed = await sheets.open(ConfirmSheet, {
       title: 'Discard this note?',
-      message: `“${title}” will be gone unless ${fromUser} sends it again.`,
+      message: `${quoteName(title)} will be gone unless ${fromUser} sends it again.`,
       confirmLabel: 'Discard',
       isDestructive: true,
     });

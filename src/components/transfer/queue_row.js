@@ -4,6 +4,7 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {getDisplayTitle} from '../../rules/note_preview';
 import {SYNC_TARGET_LABELS} from '../../rules/sync_targets';
+import {quoteName} from '../../rules/text_direction';
 import {GAP} from '../../theme/tokens';
 import {ListRow} from '../cells/list_row';
 import {IconButton} from '../controls/icon_button';
@@ -16,7 +17,7 @@ function formatEntry({kind, argument, note}) {
   if (kind === 'status') {
     return `Mark an Inbox note as ${argument}`;
   }
-  const subject = note ? `“${getDisplayTitle(note)}”` : 'A note';
+  const subject = note ? quoteName(getDisplayTitle(note)) : 'A note';
   return `${subject} to ${argument}`;
 }
 

@@ -56,7 +56,7 @@ export function SignInForm({message}) {
           />
           <Text variant="caption" tone="muted">
             People send you notes by your handle. Keep your password safe: it
-            cannot be reset.
+            can’t be reset.
           </Text>
         </>
       )}

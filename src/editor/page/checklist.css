@@ -1,15 +1,16 @@
 ul[data-type='taskList'] {
-  padding: 0;
   list-style: none;
 }
 
 li[data-checked] {
   position: relative;
-  padding-left: var(--list-indent);
+  margin: 0;
+  padding-inline-start: var(--list-indent);
 }
 
 li[data-checked] > div > p {
-  padding: var(--item-padding) 28px var(--item-padding) 0;
+  padding-block: var(--item-padding);
+  padding-inline-end: 28px;
 }
 
 li[data-checked='true'] > div > p {
@@ -30,10 +31,10 @@ li[data-checked='true'] > div > p {
 }
 
 .checkbox {
-  left: calc(-1 * var(--margin));
+  inset-inline-start: calc(-1 * var(--margin));
   width: calc(var(--margin) + var(--list-indent) - 2px);
   grid-template-columns: var(--checkbox-size);
-  padding-left: var(--margin);
+  padding-inline-start: var(--margin);
   justify-items: center;
 }
 
@@ -67,7 +68,7 @@ li[data-checked='true'] > div > p {
 }
 
 .handle {
-  right: calc(-1 * var(--margin));
+  inset-inline-end: calc(-1 * var(--margin));
   width: 44px;
   justify-items: center;
   cursor: grab;

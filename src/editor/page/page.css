@@ -122,7 +122,12 @@ hr {
 ul,
 ol {
   margin: 0;
-  padding-left: var(--list-indent);
+  padding: 0;
+}
+
+/* Each item has the direction of its own text. */
+li {
+  margin-inline-start: var(--list-indent);
 }
 
 .tableWrapper {
@@ -171,6 +176,7 @@ figure img {
   aspect-ratio: var(--aspect-ratio);
   border-radius: 10px;
   background: var(--fill);
+  box-shadow: 0 0 0 1px var(--fill);
   cursor: pointer;
   -webkit-touch-callout: none;
 }

@@ -2,6 +2,7 @@ import {types} from 'mobx-state-tree';
 import {updateFolder} from '../../db/folders';
 import {restoreFolder, trashFolder} from '../../db/trash';
 import {getEffectiveSort} from '../../rules/folders';
+import {quoteName} from '../../rules/text_direction';
 import {BaseModel} from './BaseModel';
 
 export const Folder = BaseModel.named('Folder')
@@ -45,7 +46,7 @@ export const Folder = BaseModel.named('Folder')
     async moveToTrash() {
       const {db, id, name, root} = self;
       if (await root.toasts.reportFailure(trashFolder(db, id))) {
-        root.toasts.showUndo(`“${name}” moved to Trash`, () =>
+        root.toasts.showUndo(`${quoteName(name)} moved to Trash`, () =>
           restoreFolder(db, id),
         );
       }

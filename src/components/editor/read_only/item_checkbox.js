@@ -4,16 +4,8 @@ import {LIGHT_THEME, MARGIN} from '../../../theme/tokens';
 import {Touchable} from '../../controls/touchable';
 import {useReader} from './reader_context';
 
-const HIT_SLOP = {left: MARGIN};
-
-function getText(tnode) {
-  return tnode.type === 'text'
-    ? tnode.data
-    : tnode.children.map(getText).join('');
-}
-
 /** Unlike the app's Checkbox, this one scales with the note's text. */
-export function ItemCheckbox({tnode}) {
+export function ItemCheckbox({tnode, text, isMirrored}) {
   const {metrics, noteStyle, onToggleItem} = useReader();
   const {fontScale} = useWindowDimensions();
   const {background, palette} = noteStyle;
@@ -22,12 +14,13 @@ export function ItemCheckbox({tnode}) {
   return (
     <Touchable
       role="checkbox"
-      label={getText(tnode.children[0]) || 'Empty item'}
+      label={text || 'Empty item'}
       aria-checked={isChecked}
       disabled={!onToggleItem}
-      hitSlop={HIT_SLOP}
+      hitSlop={isMirrored ? {right: MARGIN} : {left: MARGIN}}
       style={[
         styles.target,
+        isMirrored && styles.mirroredTarget,
         {width: listIndent, height: lineHeight * fontScale + 2 * itemPadding},
       ]}
       onPress={() => onToggleItem(Number(tnode.attributes['data-index']))}>
@@ -59,6 +52,7 @@ export function ItemCheckbox({tnode}) {
 
 const styles = StyleSheet.create({
   target: {justifyContent: 'center'},
+  mirroredTarget: {alignItems: 'flex-end'},
   box: {
     alignItems: 'center',
     justifyContent: 'center',

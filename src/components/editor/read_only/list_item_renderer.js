@@ -1,10 +1,17 @@
 import {TNodeChildrenRenderer} from '@native-html/render';
 import {PixelRatio, StyleSheet, Text, View} from 'react-native';
+import {isRightToLeft} from '../../../rules/text_direction';
 import {getFontStyle} from '../../../theme/fonts';
 import {ItemCheckbox} from './item_checkbox';
 import {useReader} from './reader_context';
 
-function ItemMarker({tnode}) {
+function getText(tnode) {
+  return tnode.type === 'text'
+    ? tnode.data
+    : tnode.children.map(getText).join('');
+}
+
+function ItemMarker({tnode, isMirrored}) {
   const {metrics, noteStyle} = useReader();
   const {fontSize, lineHeight, listIndent} = metrics;
   const color = noteStyle.background.ink;
@@ -13,7 +20,7 @@ function ItemMarker({tnode}) {
     return (
       <Text
         style={[
-          styles.number,
+          isMirrored ? styles.mirroredNumber : styles.number,
           getFontStyle(noteStyle.font),
           {minWidth: listIndent, fontSize, lineHeight, color},
         ]}>
@@ -42,9 +49,11 @@ function ItemMarker({tnode}) {
 
 export function ListItemRenderer({tnode}) {
   const Marker = 'data-checked' in tnode.attributes ? ItemCheckbox : ItemMarker;
+  const text = getText(tnode.children[0]);
+  const isMirrored = isRightToLeft(text);
   return (
-    <View style={styles.item}>
-      <Marker tnode={tnode} />
+    <View style={isMirrored ? styles.mirroredItem : styles.item}>
+      <Marker tnode={tnode} text={text} isMirrored={isMirrored} />
       <View style={styles.content}>
         <TNodeChildrenRenderer tnode={tnode} />
       </View>
@@ -54,7 +63,9 @@ export function ListItemRenderer({tnode}) {
 
 const styles = StyleSheet.create({
   item: {flexDirection: 'row'},
+  mirroredItem: {flexDirection: 'row-reverse'},
   number: {paddingRight: 5, textAlign: 'right'},
+  mirroredNumber: {paddingLeft: 5, textAlign: 'left', writingDirection: 'rtl'},
   bulletCell: {alignItems: 'center', justifyContent: 'center'},
   bullet: {borderWidth: 1, borderRadius: 99},
   content: {flex: 1},

@@ -28,6 +28,13 @@ const Alignment = TextAlign.extend({
   alignments: ['center', 'right'],
 });
 
+/** A node view keeps the `dir` attribute out of the stored HTML. */
+function createListItemView() {
+  const dom = document.createElement('li');
+  dom.dir = 'auto';
+  return {dom, contentDOM: dom};
+}
+
 export const BLOCK_EXTENSIONS = [
   NoteDocument,
   Alignment,
@@ -35,7 +42,10 @@ export const BLOCK_EXTENSIONS = [
     addAttributes: () => ({}),
     renderHTML: () => ['pre', ['code', 0]],
   }),
-  ListItem.extend({content: ITEM_CONTENT}),
+  ListItem.extend({
+    content: ITEM_CONTENT,
+    addNodeView: () => createListItemView,
+  }),
   TaskList,
   Table.extend({
     group: 'topLevel',

@@ -23,6 +23,7 @@ function createItemView({editor, node, getPos}) {
   const contentDOM = document.createElement('div');
   const checkbox = createControl('checkbox', 'checkbox');
   const handle = createControl('handle', 'button');
+  dom.dir = 'auto';
   dom.append(checkbox, contentDOM, handle);
 
   checkbox.addEventListener('click', () =>
