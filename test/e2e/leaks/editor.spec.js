@@ -35,6 +35,22 @@ test('a folder lock empties the editor and keeps the last words', async ({
   await expect(getEditor(page)).toContainText(`${SECRET_WORD} last words`);
 });
 
+test('a folder lock keeps an edit that the page has yet to report', async ({
+  page,
+}) => {
+  await openSecretNote(page);
+  await focusBodyEnd(page);
+  // One task, so that the lock precedes the page's message.
+  await page.evaluate(() => {
+    const {editor, locks} = window.tuckleaf.store;
+    editor.page.runCommand('paste', {text: ' last words'});
+    locks.endSession();
+  });
+  await expectNoLeak(page);
+  await enterPasscode(page);
+  await expect(getEditor(page)).toContainText(`${SECRET_WORD} last words`);
+});
+
 test('a folder lock removes Read-only and the preview of a version', async ({
   page,
 }) => {
