@@ -34,11 +34,16 @@ for (const [name, dismiss] of Object.entries(DISMISSALS)) {
     page,
     context,
   }) => {
+    // A phone has its lazily loaded modules in the app's bundle.
+    await context.route('**/assets/*', async route =>
+      route.fulfill({response: await route.fetch()}),
+    );
     await openApp(page);
     await context.setOffline(true);
     await typeMemo(page, 'Pay rent');
     await dismiss(page);
     await expectOnlyMemo(page, 'Pay rent');
+    await context.unrouteAll({behavior: 'ignoreErrors'});
   });
 }
 
