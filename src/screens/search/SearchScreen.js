@@ -4,18 +4,20 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {observer} from 'mobx-react';
 import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SearchHit} from '../../components/cells/search_hit';
 import {SearchField} from '../../components/controls/search_field';
 import {TabHeader} from '../../components/header/tab_header';
 import {useLiveQuery} from '../../components/hooks/use_live_query';
 import {useStores} from '../../components/hooks/use_stores';
+import {useWindowLayout} from '../../components/hooks/use_window_layout';
 import {EmptyState} from '../../components/layout/empty_state';
 import {PagedList} from '../../components/layout/paged_list';
 import {Screen} from '../../components/layout/screen';
 import {LockedFoldersNotice} from '../../components/locks/locked_folders_notice';
 import {useNoteMenu} from '../../components/notes/use_note_menu';
 import {TagFilter} from '../../components/search/tag_filter';
-import {CENTERED_COLUMN, MARGIN} from '../../theme/tokens';
+import {CENTERED_COLUMN, GAP, MARGIN} from '../../theme/tokens';
 
 const INITIAL_STATE = (
   <EmptyState
@@ -34,6 +36,8 @@ const NO_MATCHES_STATE = (
 
 export const SearchScreen = observer(function SearchScreen() {
   const {folders, search} = useStores();
+  const {top} = useSafeAreaInsets();
+  const {isLandscape, isShort} = useWindowLayout();
   const openNoteMenu = useNoteMenu();
   const inputRef = useRef(null);
   const listRef = useRef(null);
@@ -52,8 +56,16 @@ export const SearchScreen = observer(function SearchScreen() {
     }, [search]),
   );
 
+  // In landscape, the title and the keyboard would leave no room for results.
+  const header =
+    isLandscape && isShort ? (
+      <View style={{height: top + GAP}} />
+    ) : (
+      <TabHeader title="Search" />
+    );
+
   return (
-    <Screen header={<TabHeader title="Search" />}>
+    <Screen header={header}>
       <View style={CENTERED_COLUMN}>
         <SearchField
           ref={inputRef}

@@ -32,7 +32,8 @@ const CREDITS = {
 export function CreditsScreen() {
   return (
     <Screen header={<ScreenHeader title="Credits" />}>
-      <ScrollColumn>
+      {/* No row is focusable, so a keyboard scrolls the column itself. */}
+      <ScrollColumn tabIndex={0}>
         {Object.entries(CREDITS).map(([title, entries]) => (
           <Section key={title} title={title}>
             {entries.map(({name, copyright, license}) => (
