@@ -1,4 +1,4 @@
-// Cuts assets/map/ from Natural Earth and GeoNames data in npm packages.
+// Generates assets/map/ from Natural Earth and GeoNames data in npm packages.
 import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import {
   getPackFileName,
@@ -8,13 +8,13 @@ import {
   TILE_LEVELS,
   WORLD_SIZE,
 } from '../src/rules/map/geometry.mjs';
-import {createPathCutter} from './map/tile_paths.mjs';
+import {createTileIndex} from './map/tile_paths.mjs';
 import {placeTowns} from './map/towns.mjs';
 
 const OUTPUT_DIRECTORY = new URL('../assets/map/', import.meta.url);
 
 /** Returns `[name, x, y, minZoom, isMajor]` for each town inside the tile. */
-function cutTowns(towns, {z, x, y}) {
+function listTileTowns(towns, {z, x, y}) {
   const tileSize = WORLD_SIZE / 2 ** z;
   const toTileUnits = value =>
     Math.round(((value / tileSize) % 1) * TILE_EXTENT);
@@ -32,13 +32,16 @@ function cutTowns(towns, {z, x, y}) {
     ]);
 }
 
-function cutPacks(z, towns) {
-  const cutPaths = createPathCutter(z);
+function buildPacks(z, towns) {
+  const getTilePaths = createTileIndex(z);
   const packs = {};
   for (let x = 0; x < 2 ** z; x++) {
     for (let y = 0; y < 2 ** z; y++) {
       const address = {z, x, y};
-      const layers = {...cutPaths(x, y), towns: cutTowns(towns, address)};
+      const layers = {
+        ...getTilePaths(x, y),
+        towns: listTileTowns(towns, address),
+      };
       const entries = Object.entries(layers).filter(([, {length}]) => length);
       const pack = (packs[getPackFileName(address)] ??= {});
       if (entries.length > 0) {
@@ -55,7 +58,7 @@ const towns = placeTowns();
 for (const [index, {z}] of TILE_LEVELS.entries()) {
   const endZoom = TILE_LEVELS[index + 1]?.minZoom ?? MAX_ZOOM + 1;
   const levelTowns = towns.filter(({minZoom}) => minZoom < endZoom);
-  for (const [fileName, pack] of Object.entries(cutPacks(z, levelTowns))) {
+  for (const [fileName, pack] of Object.entries(buildPacks(z, levelTowns))) {
     writeFileSync(new URL(fileName, OUTPUT_DIRECTORY), JSON.stringify(pack));
   }
 }

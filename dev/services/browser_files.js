@@ -1,9 +1,10 @@
+import {createElement} from './dom';
+
 const OBJECT_URL_LIFETIME_MS = 60000;
 
 /** Opens a file input with `properties`. Resolves to [] if it is cancelled. */
 export function chooseFiles(properties) {
-  const input = document.createElement('input');
-  Object.assign(input, {type: 'file', ...properties});
+  const input = createElement('input', {type: 'file', ...properties});
   return new Promise(resolve => {
     input.onchange = () => resolve([...input.files]);
     input.oncancel = () => resolve([]);
@@ -13,7 +14,7 @@ export function chooseFiles(properties) {
 
 export function downloadBlob(fileName, blob) {
   const href = URL.createObjectURL(blob);
-  Object.assign(document.createElement('a'), {
+  createElement('a', {
     href,
     download: fileName,
   }).click();

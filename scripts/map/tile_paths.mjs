@@ -2,7 +2,7 @@ import GeoJSONVT from 'geojson-vt';
 import {TILE_EXTENT} from '../../src/rules/map/geometry.mjs';
 import {LAYERS} from './layers.mjs';
 
-// How far a simplified line may stray, in tile units, by the level's zoom.
+// Simplification tolerance in tile units, by the level's zoom.
 const TOLERANCES = {0: 3, 3: 4, 5: 1};
 
 /** Relative coordinates halve the size of a path. */
@@ -18,8 +18,8 @@ function formatLine([firstPoint, ...points]) {
     : '';
 }
 
-/** Returns `cutPaths(x, y)`, which gives a tile's SVG path for each layer. */
-export function createPathCutter(z) {
+/** Returns `getTilePaths(x, y)`, which gives a tile's SVG path for each layer. */
+export function createTileIndex(z) {
   // geojson-vt does not simplify at its maxZoom.
   const options = {
     extent: TILE_EXTENT,
@@ -33,7 +33,7 @@ export function createPathCutter(z) {
     name,
     new GeoJSONVT(geoJson, options),
   ]);
-  return function cutPaths(x, y) {
+  return function getTilePaths(x, y) {
     return Object.fromEntries(
       indexes.map(([name, index]) => {
         const features = index.getTile(z, x, y)?.features ?? [];

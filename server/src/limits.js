@@ -1,4 +1,4 @@
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_SMALL_REQUEST_BYTES = 16 * 1024;
 export const MAX_JSON_SYNTAX_BYTES = 32 * 1024;

@@ -1,3 +1,4 @@
+import {createElement} from '../dom';
 import './notification_banner.css';
 
 /** Shows a notification above the app, as a phone does. Returns its element. */
@@ -5,12 +6,12 @@ export function showBanner(title, onTap) {
   const banner = document.createElement('div');
   banner.className = 'notification-banner';
   banner.append(
-    Object.assign(document.createElement('button'), {
+    createElement('button', {
       ariaLabel: `Notification: ${title}`,
       textContent: title,
       onclick: onTap,
     }),
-    Object.assign(document.createElement('button'), {
+    createElement('button', {
       ariaLabel: 'Dismiss notification',
       textContent: '×',
       onclick: () => banner.remove(),

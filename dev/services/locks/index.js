@@ -3,9 +3,8 @@ import {webCrypto} from './crypto';
 import {keychain} from './keychain';
 
 const appVisibility = {
-  // A browser has no app switcher, so the state is only recorded.
-  setAppSwitcherCovered: async isCovered =>
-    document.body.toggleAttribute('data-app-switcher-covered', isCovered),
+  // A browser has no app switcher.
+  async setAppSwitcherCovered() {},
   isPromptBackground: () => true,
 };
 

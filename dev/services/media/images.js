@@ -1,5 +1,6 @@
 import {getImageMimeType} from '../../../src/rules/attachments';
 import {JPEG_QUALITY} from '../../../src/rules/pictures';
+import {createElement} from '../dom';
 import {writeBlob} from '../platform/files';
 
 const SNAPSHOT_PIXEL_DENSITY = 2;
@@ -23,7 +24,7 @@ async function captureSvg(svg) {
   const image = new Image();
   image.src = `data:image/svg+xml,${encodeURIComponent(markup)}`;
   await image.decode();
-  const canvas = Object.assign(document.createElement('canvas'), {
+  const canvas = createElement('canvas', {
     width: image.width * SNAPSHOT_PIXEL_DENSITY,
     height: image.height * SNAPSHOT_PIXEL_DENSITY,
   });

@@ -1,8 +1,5 @@
+import {createElement, showDialog} from '../dom';
 import {files as fileService} from '../platform/files';
-
-function createElement(tagName, properties) {
-  return Object.assign(document.createElement(tagName), properties);
-}
 
 /** Shows what a phone would hand to its messaging app, until it is closed. */
 export async function showSms({text, files}) {
@@ -30,8 +27,5 @@ export async function showSms({text, files}) {
       onclick: () => dialog.close(),
     }),
   );
-  document.body.append(dialog);
-  dialog.showModal();
-  await new Promise(resolve => dialog.addEventListener('close', resolve));
-  dialog.remove();
+  await showDialog(dialog);
 }

@@ -17,8 +17,6 @@ export const links = {
     if (launchUrl) {
       listener(launchUrl);
     }
-    const handleLink = event => listener(event.detail);
-    window.addEventListener('app-link', handleLink);
-    return () => window.removeEventListener('app-link', handleLink);
+    return () => {};
   },
 };

@@ -1,6 +1,8 @@
 // A page cannot observe a tuckleaf:// redirect, so the consent page ends at
 // /stand-ins/app-link, which posts its own URL to this window.
 
+import {showDialog} from '../dom';
+
 const DIALOG_STYLE =
   'color-scheme:light dark;width:420px;height:460px;padding:0;border:0;border-radius:16px;display:flex;flex-direction:column';
 const DIALOG_HTML = `
@@ -18,15 +20,12 @@ export const authBrowser = {
     dialog.innerHTML = DIALOG_HTML;
     const frame = dialog.querySelector('iframe');
     frame.src = url;
-    document.body.append(dialog);
-    dialog.showModal();
 
     const handleMessage = ({source, data}) =>
       source === frame.contentWindow && dialog.close(data);
     window.addEventListener('message', handleMessage);
-    await new Promise(resolve => dialog.addEventListener('close', resolve));
+    const redirectUrl = await showDialog(dialog);
     window.removeEventListener('message', handleMessage);
-    dialog.remove();
-    return dialog.returnValue || null;
+    return redirectUrl || null;
   },
 };
