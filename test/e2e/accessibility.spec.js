@@ -1,9 +1,8 @@
+import {ACCOUNT_PASSWORD} from '../server/support/credentials.mjs';
 import {expectAccessible, openSeededApp} from './support/accessibility';
 import {
   choosePassword,
   enterPassword,
-  getHeading,
-  getRow,
   importArchive,
   openBackupScreen,
   saveExport,
@@ -18,20 +17,23 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getHeading,
+  getRow,
   openTab,
   setFlag,
   test,
 } from './support/fixtures';
-import {getNoteCell, longPress} from './support/lists';
+import {longPress} from './support/gestures';
+import {getNoteCell} from './support/lists';
 import {
   chooseNewPasscode,
   enterPasscode,
-  leaveAndReturn,
   seedLockedFolder,
+  leaveAndReturn,
 } from './support/locks';
 import {attachPhotos, drawRow, getPictures, saveSketch} from './support/media';
 import {createPhoto} from './support/photos';
-import {getFolderSwitch, PASSWORD} from './support/transfer';
+import {getFolderSwitch} from './support/transfer';
 
 /** Checks the page once it shows `text`. */
 async function checkScreen(page, text) {
@@ -268,7 +270,7 @@ test.describe('axe finds nothing serious in', () => {
     await getButton(page, 'Share').click();
     await openAndCheck(page, 'Transfer to user');
     await page.getByLabel('Handle').fill('robin');
-    await page.getByLabel('Password').fill(PASSWORD);
+    await page.getByLabel('Password').fill(ACCOUNT_PASSWORD);
     await getButton(page, 'Sign in').click();
     await page.getByLabel('Recipient’s handle').fill('robin');
     await checkScreen(page, 'Send');

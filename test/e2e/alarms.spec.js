@@ -2,15 +2,15 @@ import {
   closeDetail,
   getNotification,
   listPendingTitles,
-  openAppAtNoon,
   openDetail,
-  setClock,
 } from './support/calendar';
+import {openAppAtNoon, setClock} from './support/clock';
 import {getTitle, openNote} from './support/editor';
 import {
   expect,
   getButton,
   getFolderCard,
+  getHeading,
   seedFolder,
   setFlag,
   test,
@@ -57,7 +57,7 @@ test('a tap on the reminder of several overdue to-dos opens Today', async ({
 }) => {
   await setClock(page, '2027-01-21T09:00');
   await getNotification(page, '2 to-dos from yesterday are overdue').click();
-  await expect(page.getByRole('heading', {name: 'Today'})).toBeVisible();
+  await expect(getHeading(page, 'Today')).toBeVisible();
 });
 
 test('refusing the permission shows "Notifications off", which links to system settings', async ({

@@ -3,8 +3,10 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getRow,
   killDevice,
   openApp,
+  openSettingsRow,
   openTab,
   seedFolder,
   setFlag,
@@ -14,14 +16,13 @@ import {
   chooseNewPasscode,
   enterPasscode,
   expectNoLeak,
-  leaveAndReturn,
   SECRET_WORD,
   seedPasscode,
+  leaveAndReturn,
 } from './support/locks';
 
 const getAppLock = page => page.getByText('Enter your passcode');
-const getPasscodeRow = page =>
-  page.getByRole('button', {name: /^App passcode/});
+const getPasscodeRow = page => getRow(page, 'App passcode');
 
 async function openProtectedApp(page) {
   await openApp(page);
@@ -30,15 +31,13 @@ async function openProtectedApp(page) {
 }
 
 async function choosePasscodeOption(page, name) {
-  await openTab(page, 'Settings');
-  await getPasscodeRow(page).click();
+  await openSettingsRow(page, 'App passcode');
   await getButton(page, name).click();
 }
 
 test('a passcode set in Settings locks the next launch', async ({page}) => {
   await openApp(page);
-  await openTab(page, 'Settings');
-  await getPasscodeRow(page).click();
+  await openSettingsRow(page, 'App passcode');
   await chooseNewPasscode(page);
   await expect(page.getByText(/forgotten passcode/)).toBeVisible();
   await openApp(page);
@@ -50,8 +49,7 @@ test('a passcode set in Settings locks the next launch', async ({page}) => {
 
 test('two different entries set no passcode', async ({page}) => {
   await openApp(page);
-  await openTab(page, 'Settings');
-  await getPasscodeRow(page).click();
+  await openSettingsRow(page, 'App passcode');
   await enterPasscode(page, '12344321');
   await expect(
     page.getByText('Those didn’t match. Start again.'),

@@ -1,16 +1,13 @@
-import {
-  chooseFiles,
-  exportArchive,
-  getHeading,
-  getRow,
-  importArchive,
-  openBackupScreen,
-} from './support/backup';
+import {exportArchive, importArchive, openBackupScreen} from './support/backup';
+import {openAppAtNoon} from './support/clock';
 import {restartWithNewerSchema} from './support/failures';
 import {
+  chooseFiles,
   expect,
   getButton,
   getFolderCard,
+  getHeading,
+  getRow,
   openApp,
   openTab,
   seedFolder,
@@ -20,7 +17,7 @@ import {
 } from './support/fixtures';
 
 test.beforeEach(async ({page}) => {
-  await openApp(page);
+  await openAppAtNoon(page);
   await seedFolder(page, {name: 'Work'}, [
     {title: 'Minutes', bodyHtml: '<p>Order more chairs</p>'},
     {title: 'Send invoice', type: 'todo'},

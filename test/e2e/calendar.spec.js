@@ -1,14 +1,12 @@
-import {
-  closeDetail,
-  getDots,
-  goToMonth,
-  openAppAtNoon,
-} from './support/calendar';
+import {closeDetail, getDots, goToMonth} from './support/calendar';
+import {openAppAtNoon} from './support/clock';
 import {getEditor, getTitle, openNote} from './support/editor';
 import {
   expect,
-  getFolderCard,
   getButton,
+  getFolderCard,
+  getHeading,
+  getRadio,
   openTab,
   seedFolder,
   test,
@@ -33,7 +31,7 @@ async function addToDay(page, kindLabel, title) {
 
 async function selectOption(page, label, option) {
   await getButton(page, label).click();
-  await page.getByRole('radio', {name: option, exact: true}).click();
+  await getRadio(page, option).click();
 }
 
 test('acceptance 7: a lunar anniversary has a dot on this year’s solar date', async ({
@@ -90,9 +88,7 @@ test('a diary entry’s date, mood and weather show in the Calendar and the Diar
   await openTab(page, 'Home');
   await getFolderCard(page, 'Quick Memos').click();
   await page.getByRole('tab', {name: 'Diary view'}).click();
-  await expect(
-    page.getByRole('heading', {name: 'December 2026'}),
-  ).toBeVisible();
+  await expect(getHeading(page, 'December 2026')).toBeVisible();
   await expect(entry).toBeVisible();
 });
 
@@ -100,9 +96,7 @@ test('Today returns from another month', async ({page}) => {
   await getButton(page, 'Previous month').click();
   await expect(getButton(page, '31 December 2026')).toBeVisible();
   await getButton(page, 'Today').click();
-  await expect(
-    page.getByRole('heading', {name: 'Friday 8 January'}),
-  ).toBeVisible();
+  await expect(getHeading(page, 'Friday 8 January')).toBeVisible();
   await expect(page.getByText('Lunar 12/1')).toBeVisible();
 });
 

@@ -1,3 +1,4 @@
+import {openAppAtNoon} from './support/clock';
 import {
   expect,
   getButton,
@@ -61,7 +62,7 @@ test('an open memo survives the background and a killed process', async ({
 });
 
 test('a dated to-do takes three taps', async ({page}) => {
-  await openApp(page);
+  await openAppAtNoon(page);
   await getButton(page, 'Quick Memo').click();
   await page.getByRole('checkbox', {name: 'To-do'}).click();
   await page.keyboard.type('Dentist tomorrow 3pm #health');

@@ -4,17 +4,14 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getHeading,
+  openSettingsRow,
   openTab,
   seedFolder,
   setFlag,
   test,
 } from './support/fixtures';
-import {
-  connectTarget,
-  getFolderSwitch,
-  openSettingsRow,
-  openSignedIn,
-} from './support/transfer';
+import {connectTarget, getFolderSwitch, openSignedIn} from './support/transfer';
 
 async function syncNow(page, expectedResult) {
   await getButton(page, 'Sync now').click();
@@ -101,5 +98,5 @@ test('an offline sync says "No connection" and can be cancelled', async ({
   await getButton(page, 'Back').click();
   await getButton(page, /^Transfer.*1 queued/).click();
   await getButton(page, 'Cancel: Sync with Evernote').click();
-  await expect(page.getByRole('heading', {name: 'Queued'})).toBeHidden();
+  await expect(getHeading(page, 'Queued')).toBeHidden();
 });

@@ -1,9 +1,9 @@
 import {getTitle, openNote, openSeededNote} from './support/editor';
 import {expect, getButton, seedFolder, test} from './support/fixtures';
-import {enterPasscode, leaveAndReturn, seedPasscode} from './support/locks';
+import {dragAcross} from './support/gestures';
+import {enterPasscode, seedPasscode, leaveAndReturn} from './support/locks';
 import {
   chooseAttachSource,
-  dragAcross,
   drawRow,
   getOverlay,
   getPictures,

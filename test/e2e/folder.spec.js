@@ -6,10 +6,10 @@ import {
   openTab,
   test,
 } from './support/fixtures';
+import {longPress} from './support/gestures';
 import {
   expectScreenOrder,
   getNoteCell,
-  longPress,
   openSeededFolder,
 } from './support/lists';
 

@@ -1,20 +1,17 @@
 import {
+  chooseFiles,
   expect,
   getButton,
   getFolderCard,
+  getRadio,
   openApp,
   openTab,
   setFlag,
   test,
 } from './support/fixtures';
-import {longPress} from './support/lists';
-import {enterPasscode, leaveAndReturn, seedPasscode} from './support/locks';
-import {
-  chooseStyle,
-  expectCheckedStyle,
-  expectFill,
-  getRadio,
-} from './support/style';
+import {longPress} from './support/gestures';
+import {enterPasscode, seedPasscode, leaveAndReturn} from './support/locks';
+import {chooseStyle, expectCheckedStyle, expectFill} from './support/style';
 
 const getNameField = page => page.getByLabel('Name', {exact: true});
 const getPreview = page => page.getByRole('img', {name: 'Preview'});
@@ -172,9 +169,7 @@ test('a photo background survives a restart', async ({page}) => {
     buffer: await page.screenshot(),
   };
   await openTab(page, 'Background');
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Photo').click();
-  await (await fileChooser).setFiles(photo);
+  await chooseFiles(page, getButton(page, 'Photo'), photo);
   await expect(getRadio(page, 'Photo')).toBeChecked();
 
   await saveAndRestart(page);

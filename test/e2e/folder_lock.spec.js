@@ -3,6 +3,7 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getRow,
   openApp,
   openTab,
   seedFolder,
@@ -13,10 +14,10 @@ import {
   chooseNewPasscode,
   enterPasscode,
   expectNoLeak,
-  leaveAndReturn,
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
+  leaveAndReturn,
 } from './support/locks';
 
 const getSecretNote = page => page.getByText(`Title ${SECRET_WORD}`);
@@ -169,10 +170,10 @@ test('a deleted folder hides its notes in Trash and comes back locked', async ({
   await chooseMenuItem(page, 'Delete folder');
   await enterPasscode(page);
   await openTab(page, 'Settings');
-  await page.getByRole('button', {name: /^Trash/}).click();
+  await getRow(page, 'Trash').click();
   await expect(page.getByText('1 locked folder was left out')).toBeVisible();
   await expectNoLeak(page);
-  await page.getByRole('button', {name: /^Restore/}).click();
+  await getRow(page, 'Restore').click();
   await openTab(page, 'Home');
   await getFolderCard(page, 'Diary').click();
   await expect(getFolderLock(page)).toBeVisible();

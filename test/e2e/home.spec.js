@@ -2,12 +2,14 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getRadio,
   openApp,
   openTab,
   seedFolder,
   test,
 } from './support/fixtures';
-import {expectScreenOrder, longPress} from './support/lists';
+import {longPress} from './support/gestures';
+import {expectScreenOrder} from './support/lists';
 
 test.beforeEach(({page}) => openApp(page));
 
@@ -23,7 +25,7 @@ test('acceptance 2: a to-do due today gives its folder a badge of 1', async ({
 }) => {
   await getButton(page, 'New folder').click();
   await page.getByLabel('Name', {exact: true}).fill('Work');
-  await page.getByRole('radio', {name: 'Blue', exact: true}).click();
+  await getRadio(page, 'Blue').click();
   await getButton(page, 'Save').click();
   await getFolderCard(page, 'Work').click();
   await openTab(page, 'To-do view');

@@ -1,9 +1,10 @@
 import {buildPinnedNote} from '../support/records';
-import {openFolderWithNotes, openNote} from './support/editor';
+import {openNote} from './support/editor';
 import {expect, getButton, openApp, test} from './support/fixtures';
+import {createTouchDispatcher, dragAcross} from './support/gestures';
+import {openSeededFolder} from './support/lists';
 import {
   chooseAttachSource,
-  dragAcross,
   drawRow,
   getPictures,
   getStrokes,
@@ -16,7 +17,7 @@ const getLabel = (page, text) =>
   getMap(page).getByText(text, {exact: true}).last();
 
 async function openMap(page, otherNotes = []) {
-  await openFolderWithNotes(page, [{title: 'Plan'}, ...otherNotes]);
+  await openSeededFolder(page, {}, [{title: 'Plan'}, ...otherNotes]);
   await openNote(page, 'Plan');
   await chooseAttachSource(page, 'Map');
 }
@@ -98,7 +99,7 @@ test.describe('in San Francisco', () => {
     });
   });
 
-  test('a stroke stays on its ground when the map is panned', async ({
+  test('a stroke keeps its map coordinates when the map is panned', async ({
     page,
   }) => {
     const town = getLabel(page, 'San Francisco');
@@ -114,7 +115,7 @@ test.describe('in San Francisco', () => {
     });
   });
 
-  test('a pinch zooms the map', async ({page, context}) => {
+  test('a pinch zooms the map', async ({page}) => {
     const getTownSpacing = async () =>
       (
         await getOffset(
@@ -123,16 +124,12 @@ test.describe('in San Francisco', () => {
         )
       ).x;
     const initialSpacing = await getTownSpacing();
-    const session = await context.newCDPSession(page);
+    const dispatchTouch = await createTouchDispatcher(page);
     const dispatchTouches = (type, offsets) =>
-      session.send('Input.dispatchTouchEvent', {
+      dispatchTouch(
         type,
-        touchPoints: offsets.map((offset, id) => ({
-          id,
-          x: 195 + offset,
-          y: 450,
-        })),
-      });
+        offsets.map((offset, id) => ({id, x: 195 + offset, y: 450})),
+      );
     await dispatchTouches('touchStart', [-50, 50]);
     for (let offset = 60; offset <= 150; offset += 10) {
       await dispatchTouches('touchMove', [-offset, offset]);

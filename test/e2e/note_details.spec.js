@@ -1,14 +1,16 @@
-import {closeDetail, openAppAtNoon, openDetail} from './support/calendar';
+import {closeDetail, openDetail} from './support/calendar';
+import {openAppAtNoon} from './support/clock';
 import {openNote} from './support/editor';
 import {
   expect,
   getButton,
   getFolderCard,
+  getRow,
   seedFolder,
   test,
 } from './support/fixtures';
 
-const getNoteRow = page => page.getByRole('button', {name: /^Plan/});
+const getNoteRow = page => getRow(page, 'Plan');
 
 test.beforeEach(async ({page}) => {
   await openAppAtNoon(page);

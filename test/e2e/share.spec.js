@@ -1,7 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import PostalMime from 'postal-mime';
-import {chooseMenuItem, openFolderWithNotes, openNote} from './support/editor';
+import {chooseMenuItem, openNote} from './support/editor';
 import {expect, getButton, test} from './support/fixtures';
+import {openSeededFolder} from './support/lists';
 import {attachPhotos, getPictures} from './support/media';
 import {createPhoto, getImageSize, readImageBytes} from './support/photos';
 
@@ -9,7 +10,7 @@ const TITLE = 'Market <b>&" 牛奶';
 const LINES = [TITLE, '☑\ufe0e Milk', '☐ Eggs & <ham>'];
 
 test.beforeEach(async ({page}) => {
-  await openFolderWithNotes(page, [
+  await openSeededFolder(page, {}, [
     {
       type: 'shopping',
       title: TITLE,

@@ -1,5 +1,6 @@
-import {expect, getButton, openApp, test} from './support/fixtures';
-import {openSeededFolder, startTouch} from './support/lists';
+import {expect, getButton, getHeading, openApp, test} from './support/fixtures';
+import {startTouch} from './support/gestures';
+import {openSeededFolder} from './support/lists';
 
 test('an open sheet stays on screen when the phone rotates', async ({page}) => {
   await openSeededFolder(page, {});
@@ -11,7 +12,7 @@ test('an open sheet stays on screen when the phone rotates', async ({page}) => {
 });
 
 async function swipeTitleDown(page, name) {
-  const touch = await startTouch(page.getByRole('heading', {name}));
+  const touch = await startTouch(getHeading(page, name));
   await touch.moveBy(0, 80);
   await touch.release();
 }

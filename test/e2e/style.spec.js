@@ -2,16 +2,19 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getHeading,
+  getRadio,
   openApp,
+  openSettingsRow,
   openTab,
   seedFolder,
   test,
 } from './support/fixtures';
-import {getNoteCell, longPress, openSeededFolder} from './support/lists';
+import {longPress} from './support/gestures';
+import {getNoteCell, openSeededFolder} from './support/lists';
 import {
   chooseStyle,
   expectFill,
-  getRadio,
   listLoadedFonts,
   toCssColor,
 } from './support/style';
@@ -32,11 +35,6 @@ async function expectNoteStyle(page, title, fontName, fill) {
   );
   // In a row, the backdrop is a sibling of the button.
   await expectFill(cell.locator('..'), fill);
-}
-
-async function openAppearance(page) {
-  await openTab(page, 'Settings');
-  await getButton(page, /^Appearance/).click();
 }
 
 test('a note’s style shows in all five views and in Search', async ({page}) => {
@@ -138,7 +136,7 @@ test('the default style applies where note and folder set none', async ({
   page,
 }) => {
   await openSeededFolder(page, {font: 'caveat'}, [{title: 'Lisbon'}]);
-  await openAppearance(page);
+  await openSettingsRow(page, 'Appearance');
   await getButton(page, /^Background, font and size/).click();
   await chooseStyle(page, {Background: 'Journal', Font: 'Lora'});
   await getButton(page, 'Save').click();
@@ -158,9 +156,9 @@ test('Light and Dark override the system’s mode, and System follows it', async
     {choice: 'System', colorScheme: 'dark', expectedInk: '#ECEFEC'},
     {choice: 'System', colorScheme: 'light', expectedInk: '#1F2622'},
   ];
-  const heading = page.getByRole('heading', {name: 'Appearance'});
+  const heading = getHeading(page, 'Appearance');
   await openApp(page);
-  await openAppearance(page);
+  await openSettingsRow(page, 'Appearance');
 
   for (const {choice, colorScheme, expectedInk} of cases) {
     await page.emulateMedia({colorScheme});

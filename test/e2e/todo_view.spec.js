@@ -1,10 +1,10 @@
-import {expect, getButton, test} from './support/fixtures';
+import {FRIDAY_NOON, setClock} from './support/clock';
+import {expect, getButton, getHeading, test} from './support/fixtures';
+import {longPress, startTouch} from './support/gestures';
 import {
   expectScreenOrder,
   getNoteCell,
-  longPress,
   openSeededFolder,
-  startTouch,
 } from './support/lists';
 
 const ROW_HEIGHT = 53;
@@ -29,7 +29,7 @@ function expectTaskOrder(page, indexes) {
 test('acceptance 3: checking a weekly to-do creates next Monday’s', async ({
   page,
 }) => {
-  await page.clock.install({time: new Date(2027, 0, 7, 12)});
+  await setClock(page, FRIDAY_NOON);
   await openSeededFolder(page, {view: 'todo'});
   await page.getByLabel('Add a to-do').fill('Bins every monday');
   await page.keyboard.press('Enter');
@@ -96,14 +96,14 @@ test('a long press finds its row after a to-do was added to a short list', async
   await touch.hold();
   await touch.release();
 
-  await expect(page.getByRole('heading', {name: 'Task 3'})).toBeVisible();
+  await expect(getHeading(page, 'Task 3')).toBeVisible();
 });
 
 test('selecting hides the checkboxes that complete a to-do', async ({page}) => {
   await openTodos(page, 2);
   await getButton(page, 'More').click();
   await getButton(page, 'Select notes').click();
-  await page.getByRole('heading', {name: '0 selected'}).waitFor();
+  await getHeading(page, '0 selected').waitFor();
 
   await expect(page.getByRole('checkbox')).toHaveCount(2);
 });

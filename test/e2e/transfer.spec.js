@@ -1,4 +1,8 @@
 import {
+  ACCOUNT_PASSWORD,
+  createHandle,
+} from '../server/support/credentials.mjs';
+import {
   expectBodyHtml,
   focusBodyEnd,
   getEditor,
@@ -8,17 +12,16 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getHeading,
   openApp,
+  openSettingsRow,
   seedFolder,
   setFlag,
   test,
 } from './support/fixtures';
 import {
-  createHandle,
   createRecipient,
-  openSettingsRow,
   openSignedIn,
-  PASSWORD,
   transferOpenNote,
 } from './support/transfer';
 
@@ -53,8 +56,8 @@ test('acceptance 11: a transferred note is imported from the recipient’s Inbox
   await openSettingsRow(recipientPage, 'Transfer');
   await recipientPage.getByRole('tab', {name: 'New account'}).click();
   await getField(recipientPage, 'Handle').fill(recipientHandle);
-  await getField(recipientPage, 'Password').fill(PASSWORD);
-  await getField(recipientPage, 'Repeat password').fill(PASSWORD);
+  await getField(recipientPage, 'Password').fill(ACCOUNT_PASSWORD);
+  await getField(recipientPage, 'Repeat password').fill(ACCOUNT_PASSWORD);
   await getButton(recipientPage, 'Create account').click();
   await expect(getButton(recipientPage, 'Sign out')).toBeVisible();
 
@@ -106,7 +109,7 @@ test('editing continues while a transfer times out, and a tap retries it', async
     await getButton(page, 'Close')
       .last()
       .click({position: {x: 9, y: 200}});
-    await expect(page.getByRole('heading', {name})).toBeHidden();
+    await expect(getHeading(page, name)).toBeHidden();
   }
   await focusBodyEnd(page);
   await page.keyboard.type(' too');
@@ -155,7 +158,7 @@ test('signing in again needs the right password', async ({
   await getField(page, 'Password').fill('a guess');
   await getButton(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toHaveText('That password is wrong.');
-  await getField(page, 'Password').fill(PASSWORD);
+  await getField(page, 'Password').fill(ACCOUNT_PASSWORD);
   await page.keyboard.press('Enter');
   await expect(getButton(page, 'Delete account')).toBeVisible();
   expectRefusals(consoleErrors, [403]);
@@ -168,11 +171,11 @@ test('deleting the account removes it from the server', async ({
   const handle = await openSignedIn(page);
   await openSettingsRow(page, 'Transfer');
   await getButton(page, 'Delete account').click();
-  await getField(page, 'Password').fill(PASSWORD);
+  await getField(page, 'Password').fill(ACCOUNT_PASSWORD);
   await getButton(page, 'Delete forever').click();
   await expect(getButton(page, 'Sign in')).toBeVisible();
   const response = await request.post('/api/session', {
-    data: {handle, password: PASSWORD},
+    data: {handle, password: ACCOUNT_PASSWORD},
   });
   expect(response.status()).toBe(404);
 });

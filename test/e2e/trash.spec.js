@@ -1,7 +1,9 @@
+import {FRIDAY_NOON, setClock} from './support/clock';
 import {expect, getButton, openTab, test} from './support/fixtures';
 import {openSeededFolder} from './support/lists';
 
 test.beforeEach(async ({page}) => {
+  await setClock(page, FRIDAY_NOON);
   await openSeededFolder(page, {}, [{title: 'Plan'}, {title: 'Budget'}]);
   await getButton(page, 'More').click();
   await getButton(page, 'Delete folder').click();

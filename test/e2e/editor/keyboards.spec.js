@@ -5,11 +5,11 @@ import {
   getEditor,
   getTitle,
   goBack,
-  openFolderWithNotes,
   openSeededNote,
   startNote,
 } from '../support/editor';
-import {expect, getButton, test} from '../support/fixtures';
+import {expect, getButton, getRow, test} from '../support/fixtures';
+import {openSeededFolder} from '../support/lists';
 
 /** Drives Chromium's input method editor, as a phone's keyboard does. */
 async function createInputMethod(page) {
@@ -29,7 +29,7 @@ async function createInputMethod(page) {
 }
 
 async function startComposing(page) {
-  await openFolderWithNotes(page, []);
+  await openSeededFolder(page, {});
   await startNote(page);
   return createInputMethod(page);
 }
@@ -53,7 +53,7 @@ test('going back keeps the Korean syllable that is being composed', async ({
   }
   await inputMethod.compose('ㄱ', '기');
   await goBack(page);
-  await expect(page.getByRole('button', {name: /^장보기/})).toBeVisible();
+  await expect(getRow(page, '장보기')).toBeVisible();
 });
 
 test('a keyboard that composes every word is undone a word at a time', async ({
@@ -85,7 +85,7 @@ test.describe('with Android’s user agent', () => {
   test('Enter and the keyboard’s own clipboard make one item a line', async ({
     page,
   }) => {
-    await openFolderWithNotes(page, []);
+    await openSeededFolder(page, {});
     await startNote(page, 'Checklist');
     await getTitle(page).click();
     await page.keyboard.type('Shop\nmilk\n');

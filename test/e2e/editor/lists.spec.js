@@ -1,11 +1,7 @@
-import {
-  chooseMenuItem,
-  getEditor,
-  goBack,
-  openFolderWithNotes,
-  startNote,
-} from '../support/editor';
+import {chooseMenuItem, getEditor, goBack, startNote} from '../support/editor';
 import {expect, getButton, test} from '../support/fixtures';
+import {createTouchDispatcher} from '../support/gestures';
+import {openSeededFolder} from '../support/lists';
 
 const getItems = page => getEditor(page).getByRole('listitem');
 const getCheckbox = (page, name) =>
@@ -14,7 +10,7 @@ const getCheckbox = (page, name) =>
 test.use({hasTouch: true});
 
 test.beforeEach(async ({page}) => {
-  await openFolderWithNotes(page, []);
+  await openSeededFolder(page, {});
   await startNote(page, 'Shopping list');
   await page.keyboard.type('milk\neggs\nbread');
 });
@@ -24,15 +20,13 @@ test('a finger on the handle reorders an item', async ({page}) => {
     getEditor(page),
     'Reorder milk',
   ).boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', {type, touchPoints});
-  await touch('touchStart', [{x: x + 20, y: y + 20}]);
-  await touch('touchMove', [{x: x + 20, y: y + 20 + 2 * height}]);
+  const dispatchTouch = await createTouchDispatcher(page);
+  await dispatchTouch('touchStart', [{x: x + 20, y: y + 20}]);
+  await dispatchTouch('touchMove', [{x: x + 20, y: y + 20 + 2 * height}]);
   await expect
     .poll(async () => (await getCheckbox(page, 'eggs').boundingBox()).y)
     .toBe(y);
-  await touch('touchEnd', []);
+  await dispatchTouch('touchEnd', []);
   await expect(getItems(page)).toHaveText(['eggs', 'bread', 'milk']);
 });
 
@@ -45,10 +39,13 @@ test('a checked item moves down, and the card shows the progress', async ({
   await expect(page.getByText('1 of 3')).toBeVisible();
 });
 
-test('the menu unchecks and clears checked items', async ({page}) => {
+test('Uncheck all unchecks the checked items', async ({page}) => {
   await getCheckbox(page, 'bread').tap();
   await chooseMenuItem(page, 'Uncheck all');
   await expect(getCheckbox(page, 'bread')).not.toBeChecked();
+});
+
+test('Clear checked deletes the checked items', async ({page}) => {
   await getCheckbox(page, 'eggs').tap();
   await chooseMenuItem(page, 'Clear checked');
   await expect(getItems(page)).toHaveText(['milk', 'bread']);

@@ -11,6 +11,7 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getHeading,
   seedFolder,
   test,
 } from '../support/fixtures';
@@ -25,7 +26,7 @@ test.beforeEach(async ({page}) => {
 
 test('Word count includes the latest words', async ({page}) => {
   await chooseMenuItem(page, 'Word count');
-  await expect(page.getByRole('heading', {name: '3 words'})).toBeVisible();
+  await expect(getHeading(page, '3 words')).toBeVisible();
 });
 
 test('Move puts the open note in another folder', async ({page}) => {

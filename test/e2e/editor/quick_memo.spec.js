@@ -1,5 +1,11 @@
 import {chooseMenuItem, expectBodyHtml} from '../support/editor';
-import {expect, getButton, openApp, test} from '../support/fixtures';
+import {
+  expect,
+  getButton,
+  getHeading,
+  openApp,
+  test,
+} from '../support/fixtures';
 
 test.beforeEach(async ({page}) => {
   await openApp(page);
@@ -15,5 +21,5 @@ test('Open in editor continues the memo', async ({page}) => {
 test('an empty memo offers Move before Quick Memos exists', async ({page}) => {
   await getButton(page, 'Open in editor').click();
   await chooseMenuItem(page, 'Move');
-  await expect(page.getByRole('heading', {name: 'Move to'})).toBeVisible();
+  await expect(getHeading(page, 'Move to')).toBeVisible();
 });

@@ -5,7 +5,6 @@ import {
   getEditor,
   getTitle,
   goBack,
-  openFolderWithNotes,
   openNote,
   openSeededNote,
   startNote,
@@ -14,13 +13,15 @@ import {
   expect,
   getButton,
   getFolderCard,
+  getRow,
   killDevice,
   seedFolder,
   setForeground,
   test,
 } from '../support/fixtures';
+import {openSeededFolder} from '../support/lists';
 
-const getNoteCards = page => page.getByRole('button', {name: /^Pay rent/});
+const getNoteCards = page => getRow(page, 'Pay rent');
 
 function setDiskFull(page, isFull) {
   return page.evaluate(shouldFail => {
@@ -34,7 +35,7 @@ function setDiskFull(page, isFull) {
 }
 
 async function typeOnFullDisk(page) {
-  await openFolderWithNotes(page, []);
+  await openSeededFolder(page, {});
   await startNote(page);
   await setDiskFull(page, true);
   await page.keyboard.type('Pay rent');
@@ -47,7 +48,7 @@ for (const [fieldName, getField] of [
   test(`going back at the last letter keeps the whole ${fieldName}`, async ({
     page,
   }) => {
-    await openFolderWithNotes(page, []);
+    await openSeededFolder(page, {});
     await startNote(page);
     await getField(page).click();
     await getButton(page, 'Back').hover();
@@ -81,7 +82,7 @@ test('a note survives going to the background and being killed', async ({
 test('rotation and dark mode keep one whole note and its history', async ({
   page,
 }) => {
-  await openFolderWithNotes(page, []);
+  await openSeededFolder(page, {});
   await startNote(page);
   for (const [word, width, height] of [
     ['Pay', 844, 390],

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {buildImageHtml} from '../../support/records';
 import {
   chooseMenuItem,
   expectBodyHtml,
@@ -6,12 +7,12 @@ import {
   getEditor,
   getNoteText,
   goBack,
-  openFolderWithNotes,
   openNote,
   openSeededNote,
   startNote,
 } from '../support/editor';
 import {expect, getButton, test} from '../support/fixtures';
+import {openSeededFolder} from '../support/lists';
 
 const UNDO_KEY = 'ControlOrMeta+z';
 const REDO_KEY = 'ControlOrMeta+Shift+z';
@@ -23,7 +24,7 @@ async function pressKeys(page, keys) {
 }
 
 test('Undo in one note cannot reach another', async ({page}) => {
-  await openFolderWithNotes(page, [
+  await openSeededFolder(page, {}, [
     {title: 'First'},
     {title: 'Second', bodyHtml: '<p>kept</p>'},
   ]);
@@ -54,7 +55,7 @@ test('the history survives a visit to Read-only', async ({page}) => {
 });
 
 test('20 undos and 20 redos return two list items', async ({page}) => {
-  await openFolderWithNotes(page, []);
+  await openSeededFolder(page, {});
   await startNote(page, 'Checklist');
   await page.keyboard.type('milk\neggs');
   const items = getEditor(page).getByRole('listitem');
@@ -68,8 +69,7 @@ test('20 undos and 20 redos return two list items', async ({page}) => {
 test('random keys keep the pictures, and are undone and redone exactly', async ({
   page,
 }) => {
-  const picture = id => `<img data-attachment-id="${id}">`;
-  const bodyHtml = `<p>one</p>${picture('a')}<ul><li><p>two</p></li></ul>${picture('b')}<p>end</p>`;
+  const bodyHtml = `<p>one</p>${buildImageHtml('a')}<ul><li><p>two</p></li></ul>${buildImageHtml('b')}<p>end</p>`;
   const key = fc.constantFrom(
     'a',
     'Space',
@@ -92,8 +92,8 @@ test('random keys keep the pictures, and are undone and redone exactly', async (
   await pressKeys(page, keys);
   const endText = await getNoteText(page);
   expect(endText.bodyHtml.match(/<img .*?>/g).sort()).toEqual([
-    picture('a'),
-    picture('b'),
+    buildImageHtml('a'),
+    buildImageHtml('b'),
   ]);
   await pressKeys(
     page,

@@ -1,19 +1,19 @@
 import {readFile} from 'node:fs/promises';
 import {
-  chooseFiles,
   choosePassword,
   enterPassword,
   exportArchive,
-  getHeading,
-  getRow,
   importArchive,
   openBackupScreen,
   saveExport,
 } from '../support/backup';
 import {
+  chooseFiles,
   expect,
   getButton,
   getFolderCard,
+  getHeading,
+  getRow,
   openApp,
   openTab,
   seedFolder,
@@ -24,10 +24,10 @@ import {
   enterPasscode,
   expectNoLeak,
   getPasscodeInput,
-  leaveAndReturn,
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
+  leaveAndReturn,
 } from '../support/locks';
 
 function exportLockedFolder(page) {

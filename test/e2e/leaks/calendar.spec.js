@@ -3,10 +3,9 @@ import {
   getDots,
   getNotification,
   listPendingTitles,
-  openAppAtNoon,
   openDetail,
-  setClock,
 } from '../support/calendar';
+import {openAppAtNoon, setClock} from '../support/clock';
 import {getTitle, openNote} from '../support/editor';
 import {
   expect,
@@ -18,10 +17,10 @@ import {
 import {
   enterPasscode,
   expectNoLeak,
-  leaveAndReturn,
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
+  leaveAndReturn,
 } from '../support/locks';
 
 const NEUTRAL_TITLE = 'You have a reminder';

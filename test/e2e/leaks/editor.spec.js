@@ -2,30 +2,24 @@ import {
   chooseMenuItem,
   focusBodyEnd,
   getEditor,
-  openNote,
   openSeededNote,
 } from '../support/editor';
-import {expect, getFolderCard, openApp, test} from '../support/fixtures';
+import {expect, getHeading, openApp, test} from '../support/fixtures';
 import {
   enterPasscode,
   expectNoLeak,
-  leaveAndReturn,
+  openSecretNote,
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
+  leaveAndReturn,
 } from '../support/locks';
-
-async function openSecretNote(page) {
-  await openApp(page);
-  await seedLockedFolder(page);
-  await getFolderCard(page, 'Diary').click();
-  await enterPasscode(page);
-  await openNote(page, 'Title');
-}
 
 test('a folder lock empties the editor and keeps the last words', async ({
   page,
 }) => {
+  await openApp(page);
+  await seedLockedFolder(page);
   await openSecretNote(page);
   await focusBodyEnd(page);
   await page.keyboard.type(' last words');
@@ -38,6 +32,8 @@ test('a folder lock empties the editor and keeps the last words', async ({
 test('a folder lock keeps an edit that the page has yet to report', async ({
   page,
 }) => {
+  await openApp(page);
+  await seedLockedFolder(page);
   await openSecretNote(page);
   await focusBodyEnd(page);
   // One task, so that the lock precedes the page's message.
@@ -54,6 +50,8 @@ test('a folder lock keeps an edit that the page has yet to report', async ({
 test('a folder lock removes Read-only and the preview of a version', async ({
   page,
 }) => {
+  await openApp(page);
+  await seedLockedFolder(page);
   await openSecretNote(page);
   await chooseMenuItem(page, 'Read-only');
   await chooseMenuItem(page, 'Earlier versions');
@@ -79,6 +77,6 @@ test('moving the open note into a locked folder closes it', async ({page}) => {
   await seedLockedFolder(page);
   await chooseMenuItem(page, 'Move');
   await page.getByRole('radio', {name: 'Diary'}).click();
-  await page.getByRole('heading', {name: 'Work'}).waitFor();
+  await getHeading(page, 'Work').waitFor();
   await expectNoLeak(page);
 });

@@ -1,7 +1,7 @@
+import {openAppAtNoon} from '../support/clock';
 import {
   chooseMenuItem,
   getEditor,
-  getTitle,
   openNote,
   startNote,
 } from '../support/editor';
@@ -9,32 +9,25 @@ import {
   expect,
   getButton,
   getFolderCard,
-  openApp,
   openTab,
   seedFolder,
   setForeground,
   test,
 } from '../support/fixtures';
-import {longPress} from '../support/lists';
+import {longPress} from '../support/gestures';
 import {
   enterPasscode,
   expectNoLeak,
   findLeaks,
-  leaveAndReturn,
+  openSecretNote,
   PASSCODE,
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
+  leaveAndReturn,
 } from '../support/locks';
 import {chooseAttachSource, getPictures} from '../support/media';
 import {createPhoto} from '../support/photos';
-
-async function openSecretNote(page) {
-  await getFolderCard(page, 'Diary').click();
-  await enterPasscode(page);
-  await openNote(page, `Title ${SECRET_WORD}`);
-  await expect(getTitle(page)).toContainText(SECRET_WORD);
-}
 
 /** Presses each button in turn and checks what it opened. */
 async function checkButtons(page, names) {
@@ -53,7 +46,7 @@ async function dismissSheet(page, title) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-test.beforeEach(({page}) => openApp(page));
+test.beforeEach(({page}) => openAppAtNoon(page));
 
 test('the leak check finds the word while the folder is unlocked', async ({
   page,
@@ -76,11 +69,12 @@ test('no screen or sheet keeps the content that it showed before a lock', async 
   page,
 }) => {
   const dueAt = await page.evaluate(() => window.tuckleaf.store.app.today);
+  const deletedAt = await page.evaluate(() => Date.now());
   await seedFolder(page, {name: 'Work'}, [
     {type: 'todo', title: 'Call', dueAt},
   ]);
   await seedLockedFolder(page, [
-    {title: `Deleted ${SECRET_WORD}`, deleted: true, deletedAt: Date.now()},
+    {title: `Deleted ${SECRET_WORD}`, deleted: true, deletedAt},
   ]);
   const secretText = page.getByRole('button', {name: SECRET_WORD}).first();
 

@@ -1,23 +1,22 @@
 import {openStandInAccount} from '../../server/support/stand_in_account.mjs';
-import {openNote} from '../support/editor';
 import {
   expect,
   getButton,
-  getFolderCard,
+  openSettingsRow,
   setFlag,
   test,
 } from '../support/fixtures';
 import {
   enterPasscode,
   expectNoLeak,
-  leaveAndReturn,
+  openSecretNote,
   SECRET_WORD,
   seedLockedFolder,
+  leaveAndReturn,
 } from '../support/locks';
 import {
   connectTarget,
   getFolderSwitch,
-  openSettingsRow,
   openSignedIn,
   transferOpenNote,
 } from '../support/transfer';
@@ -25,9 +24,7 @@ import {
 test('the queue stops naming a note when its folder locks', async ({page}) => {
   await openSignedIn(page);
   await seedLockedFolder(page);
-  await getFolderCard(page, 'Diary').click();
-  await enterPasscode(page);
-  await openNote(page, 'Title');
+  await openSecretNote(page);
   await setFlag(page, 'backendFault', 'network-error');
   await transferOpenNote(page, 'someone');
   await getButton(page, 'Back').click();

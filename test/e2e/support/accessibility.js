@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import {openAppAtNoon} from './calendar';
+import {buildAnniversary} from '../../support/records';
+import {openAppAtNoon} from './clock';
 import {expect, seedFolder} from './fixtures';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
@@ -23,13 +24,7 @@ const WORK_NOTES = [
   {
     type: 'anniversary',
     title: 'Birthday',
-    anniversary: {
-      month: 1,
-      day: 8,
-      isLunar: false,
-      isLeapMonth: false,
-      remindDaysBefore: 1,
-    },
+    anniversary: buildAnniversary({month: 1, day: 8, remindDaysBefore: 1}),
   },
 ];
 

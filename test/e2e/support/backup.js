@@ -1,19 +1,17 @@
-import {expect, getButton, openTab, test} from './fixtures';
+import {
+  chooseFiles,
+  expect,
+  getButton,
+  getHeading,
+  getRow,
+  openSettingsRow,
+  test,
+} from './fixtures';
 
 export const PASSWORD = 'correct horse';
 
-/** A row's name is its label followed by its description or value. */
-export function getRow(page, label) {
-  return page.getByRole('button', {name: new RegExp(`^${label}`)});
-}
-
-export function getHeading(page, name) {
-  return page.getByRole('heading', {name});
-}
-
 export async function openBackupScreen(page) {
-  await openTab(page, 'Settings');
-  await getRow(page, 'Backup and Restore').click();
+  await openSettingsRow(page, 'Backup and Restore');
 }
 
 export async function enterPassword(page, password = PASSWORD) {
@@ -47,14 +45,6 @@ export async function exportArchive(page, answerPrompts) {
     await getRow(page, 'Export archive').click();
     await answerPrompts?.();
   });
-}
-
-export async function chooseFiles(page, button, files) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button.click(),
-  ]);
-  await fileChooser.setFiles(files);
 }
 
 export function importArchive(page, files) {

@@ -1,16 +1,4 @@
-import {getButton, openApp} from './fixtures';
-
-/** Sets the running clock to `wallClock` in the page's time zone. */
-export async function setClock(page, wallClock) {
-  const timestamp = await page.evaluate(value => Date.parse(value), wallClock);
-  await page.clock.setSystemTime(timestamp);
-}
-
-/** Opens the app at noon on Friday 8 January 2027. */
-export async function openAppAtNoon(page) {
-  await setClock(page, '2027-01-08T12:00');
-  await openApp(page);
-}
+import {getButton} from './fixtures';
 
 export function getDots(page, dayName) {
   return getButton(page, dayName).getByRole('img');

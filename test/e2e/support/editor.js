@@ -1,10 +1,5 @@
-import {
-  expect,
-  getButton,
-  getFolderCard,
-  openApp,
-  seedFolder,
-} from './fixtures';
+import {expect, getButton, getRow} from './fixtures';
+import {openSeededFolder} from './lists';
 
 export function getEditorFrame(page) {
   return page.frameLocator('iframe[title="Note editor"]');
@@ -21,7 +16,7 @@ export function getTitle(page) {
 
 /** Opens the note whose card starts with `title`, from the current list. */
 export async function openNote(page, title) {
-  await page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
+  await getRow(page, title).click();
   await page.waitForFunction(() => {
     const {editor} = window.tuckleaf.store;
     return Boolean(editor.session) && editor.page.is_ready;
@@ -35,18 +30,10 @@ export async function startNote(page, typeLabel = 'Memo') {
   await expect(getEditor(page)).toBeFocused();
 }
 
-/** Opens the app on a new folder "Work" that has `notes`. */
-export async function openFolderWithNotes(page, notes) {
-  await openApp(page);
-  const seeded = await seedFolder(page, {name: 'Work'}, notes);
-  await getFolderCard(page, 'Work').click();
-  return seeded;
-}
-
 /** Opens the app on one stored note, titled "Plan" by default. Returns its id. */
 export async function openSeededNote(page, fields) {
   const note = {title: 'Plan', ...fields};
-  const {noteIds} = await openFolderWithNotes(page, [note]);
+  const {noteIds} = await openSeededFolder(page, {}, [note]);
   await openNote(page, note.title);
   return noteIds[0];
 }

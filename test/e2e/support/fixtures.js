@@ -1,11 +1,9 @@
 import {test as base, expect} from '@playwright/test';
+import {openApp} from './app';
 
 export {expect};
-
-export async function openApp(page, path = '/') {
-  await page.goto(path);
-  await page.waitForFunction(() => window.tuckleaf?.store.is_ready);
-}
+export * from './app';
+export * from './locators';
 
 function collectErrors(context, errors) {
   context.on('weberror', webError => errors.push(webError.error().stack));
@@ -58,56 +56,4 @@ export async function killDevice(page) {
   const closed = context.waitForEvent('close');
   process.kill(-processInfo.find(({type}) => type === 'browser').id, 'SIGKILL');
   await closed;
-}
-
-export function setForeground(page, isForeground) {
-  return page.evaluate(
-    value => {
-      Object.defineProperty(document, 'visibilityState', {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    isForeground ? 'visible' : 'hidden',
-  );
-}
-
-export function setFlag(page, name, value) {
-  return page.evaluate(
-    flag => localStorage.setItem(`flag:${flag.name}`, flag.value),
-    {name, value},
-  );
-}
-
-/** Stores a folder and its notes directly; returns `{folderId, noteIds}`. */
-export function seedFolder(page, folderFields, notes = []) {
-  return page.evaluate(
-    async seed => {
-      const {store} = window.tuckleaf;
-      const folderId = await store.folders.createFolder({
-        color: '#2F6BD0',
-        icon: 'folder',
-        ...seed.folderFields,
-      });
-      const noteIds = [];
-      for (const fields of seed.notes) {
-        noteIds.push(await store.notes.createNote({folderId, ...fields}));
-      }
-      return {folderId, noteIds};
-    },
-    {folderFields, notes},
-  );
-}
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true});
-}
-
-export function openTab(page, name) {
-  return page.getByRole('tab', {name, exact: true}).click();
-}
-
-export function getFolderCard(page, name) {
-  return page.getByRole('button', {name: new RegExp(`^${name}, `)});
 }

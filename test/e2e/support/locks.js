@@ -1,5 +1,11 @@
-import {format} from 'date-fns/format';
-import {expect, getButton, seedFolder, setForeground} from './fixtures';
+import {getTitle, openNote} from './editor';
+import {
+  expect,
+  getButton,
+  getFolderCard,
+  seedFolder,
+  setForeground,
+} from './fixtures';
 
 export const PASSCODE = '1234';
 export const SECRET_WORD = 'quokkaberry';
@@ -12,16 +18,16 @@ export function seedPasscode(page, scope, passcode = PASSCODE) {
   );
 }
 
-function buildSecretNote() {
+function buildSecretNote({today, timestamp}) {
   return {
     type: 'todo',
     title: `Title ${SECRET_WORD}`,
     bodyHtml: `<p>Body ${SECRET_WORD}</p><ul data-type="taskList"><li data-checked="false"><p>Item ${SECRET_WORD}</p></li></ul>`,
     tags: [SECRET_WORD],
-    dueAt: format(Date.now(), 'yyyy-MM-dd'),
+    dueAt: today,
     versions: [
       {
-        createdAt: Date.now() - 3600000,
+        createdAt: timestamp - 3600000,
         title: `Earlier title ${SECRET_WORD}`,
         bodyHtml: `<p>Earlier body ${SECRET_WORD}</p>`,
       },
@@ -34,10 +40,14 @@ function buildSecretNote() {
  * SECRET_WORD in its title, body, item, tag and earlier version.
  */
 export async function seedLockedFolder(page, extraNotes = [], folderFields) {
+  const pageTime = await page.evaluate(() => ({
+    today: window.tuckleaf.store.app.today,
+    timestamp: Date.now(),
+  }));
   const seeded = await seedFolder(
     page,
     {name: 'Diary', color: '#7C3663', ...folderFields},
-    [buildSecretNote(), ...extraNotes],
+    [buildSecretNote(pageTime), ...extraNotes],
   );
   await seedPasscode(page, seeded.folderId);
   return seeded;
@@ -52,6 +62,14 @@ export async function enterPasscode(page, passcode = PASSCODE) {
   for (const digit of passcode) {
     await getButton(page, digit).last().click();
   }
+}
+
+/** Unlocks the folder of seedLockedFolder from Home, and opens its first note. */
+export async function openSecretNote(page) {
+  await getFolderCard(page, 'Diary').click();
+  await enterPasscode(page);
+  await openNote(page, `Title ${SECRET_WORD}`);
+  await expect(getTitle(page)).toContainText(SECRET_WORD);
 }
 
 export async function chooseNewPasscode(page, passcode = PASSCODE) {

@@ -1,5 +1,6 @@
 import {getEditorFrame} from './editor';
-import {expect, getButton} from './fixtures';
+import {chooseFiles, expect, getButton} from './fixtures';
+import {dragAcross} from './gestures';
 
 export function getPictures(page, name) {
   return getEditorFrame(page).getByRole('img', {name});
@@ -11,29 +12,13 @@ export async function chooseAttachSource(page, label) {
 }
 
 export async function attachPhotos(page, files, label = 'Photo library') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await chooseAttachSource(page, label);
-  await (await fileChooser).setFiles(files);
+  await getButton(page, 'Attach').click();
+  await chooseFiles(page, getButton(page, label), files);
 }
 
 /** The topmost sheet or full-screen overlay. */
 export function getOverlay(page) {
   return page.getByRole('dialog').last();
-}
-
-/** Drags across `locator`; both points are `[x, y]` fractions of its size. */
-export async function dragAcross(locator, start, end) {
-  const {mouse} = locator.page();
-  await locator.hover();
-  const box = await locator.boundingBox();
-  const toPagePoint = ([x, y]) => [
-    box.x + x * box.width,
-    box.y + y * box.height,
-  ];
-  await mouse.move(...toPagePoint(start));
-  await mouse.down();
-  await mouse.move(...toPagePoint(end), {steps: 6});
-  await mouse.up();
 }
 
 /** Draws a horizontal stroke at the fraction `y` of the canvas's height. */

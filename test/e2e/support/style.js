@@ -1,8 +1,4 @@
-import {expect, openTab} from './fixtures';
-
-export function getRadio(page, name) {
-  return page.getByRole('radio', {name, exact: true});
-}
+import {expect, getRadio, openTab} from './fixtures';
 
 /** `choices` maps the picker's tab names to radio names. */
 export async function chooseStyle(page, choices) {

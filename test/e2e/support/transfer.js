@@ -1,11 +1,8 @@
-import {randomUUID} from 'node:crypto';
-import {getButton, openApp, openTab} from './fixtures';
-
-export const PASSWORD = 'long enough';
-
-export function createHandle() {
-  return `user-${randomUUID().slice(0, 8)}`;
-}
+import {
+  ACCOUNT_PASSWORD,
+  createHandle,
+} from '../../server/support/credentials.mjs';
+import {getButton, openApp} from './fixtures';
 
 /** Opens the app with a new account on the real server; returns its handle. */
 export async function openSignedIn(page, path) {
@@ -13,7 +10,7 @@ export async function openSignedIn(page, path) {
   await openApp(page, path);
   await page.evaluate(
     credentials => window.tuckleaf.store.online.account.signUp(credentials),
-    {handle, password: PASSWORD},
+    {handle, password: ACCOUNT_PASSWORD},
   );
   return handle;
 }
@@ -22,7 +19,7 @@ export async function openSignedIn(page, path) {
 export async function createRecipient(request) {
   const handle = createHandle();
   const response = await request.post('/api/users', {
-    data: {handle, password: PASSWORD},
+    data: {handle, password: ACCOUNT_PASSWORD},
   });
   const headers = {Authorization: `Bearer ${(await response.json()).token}`};
   async function listInboxTitles() {
@@ -30,11 +27,6 @@ export async function createRecipient(request) {
     return (await inbox.json()).transfers.map(({title}) => title);
   }
   return {handle, listInboxTitles};
-}
-
-export async function openSettingsRow(page, label) {
-  await openTab(page, 'Settings');
-  await getButton(page, new RegExp(`^${label}`)).click();
 }
 
 /** Sends the open note from its Share sheet. */

@@ -1,6 +1,7 @@
 import {when} from 'mobx';
 import {createNotes} from '../../../src/db/note_inserts';
 import {failAllWrites, failNextWrite} from '../../support/faults';
+import {addFolder} from '../../support/seeding';
 import {createTestFolder} from '../../support/test_database';
 import {startStore} from '../../support/test_store';
 
@@ -11,12 +12,7 @@ let list;
 
 beforeEach(async () => {
   store = await startStore();
-  folderId = await store.folders.createFolder({
-    name: 'Work',
-    color: '#2F6BD0',
-    icon: 'folder',
-    view: 'todo',
-  });
+  folderId = await addFolder(store, {view: 'todo'});
   store.folder_notes.openFolder(folderId);
   ({entry, list} = store.folder_notes);
   list.subscribe();
