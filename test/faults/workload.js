@@ -8,7 +8,8 @@ import {setTodoDone} from '../../src/db/todos';
 import {createId} from '../../src/utils/ids';
 import {buildAttachment, buildImageHtml} from '../support/records';
 import {addFile, addFolder} from '../support/seeding';
-import {readNoteStates, withStore} from './library_state';
+import {withStore} from '../support/with_store';
+import {readNoteStates} from './library_state';
 
 export {inspectLibrary} from './library_state';
 export const BUNDLE_URL = import.meta.url;
