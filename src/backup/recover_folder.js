@@ -8,6 +8,7 @@ import {
 import {buildNoteInserts} from '../db/note_inserts';
 import {QUICK_MEMOS_FOLDER} from '../rules/folders';
 import {mapAttachmentIds} from '../rules/note_copies';
+import {quoteName} from '../rules/text_direction';
 import {UserError} from '../rules/user_error';
 import {createId} from '../utils/ids';
 import {runImportTransaction} from './import_transaction';
@@ -21,7 +22,9 @@ export function findFolderCopy(archivedFolders, {id, name}) {
       folder => folder.name === name && folder.deletedAt === null,
     );
   if (!folderCopy) {
-    throw new UserError(`This backup doesn’t hold “${name}”. Try another one.`);
+    throw new UserError(
+      `This backup doesn’t hold ${quoteName(name)}. Try another one.`,
+    );
   }
   return folderCopy;
 }

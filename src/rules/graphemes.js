@@ -24,3 +24,9 @@ export function truncateText(text, maxLength) {
 export function isWithinLength(text, maxLength) {
   return truncateText(text, maxLength).length === text.length;
 }
+
+/** Like truncateText, and appends an ellipsis if anything was removed. */
+export function ellipsizeText(text, maxLength) {
+  const truncatedText = truncateText(text, maxLength);
+  return truncatedText === text ? text : `${truncatedText}…`;
+}

@@ -1,4 +1,4 @@
-import {truncateText} from './graphemes';
+import {ellipsizeText} from './graphemes';
 import {NOTE_TYPE_LABELS} from './note_types';
 
 const MAX_PREVIEW_LENGTH = 200;
@@ -26,7 +26,7 @@ export function buildPreview(blocks) {
     .slice(0, MAX_PREVIEW_BLOCKS)
     .map(block => formatBlock(block).trim())
     .join('\n');
-  return truncateText(text, MAX_PREVIEW_LENGTH);
+  return ellipsizeText(text, MAX_PREVIEW_LENGTH);
 }
 
 /** A note without a title is shown under its first line. */

@@ -30,17 +30,17 @@ export function EarlierLibraryCard({library}) {
       {summary && (
         <View style={styles.buttons}>
           <Button
-            label="Switch back"
-            variant="secondary"
-            style={styles.button}
-            onPress={() => switchLibrary(library)}
-          />
-          <Button
             label="Delete"
             variant="secondary"
             tone="danger"
             style={styles.button}
             onPress={() => deleteLibrary(library)}
+          />
+          <Button
+            label="Switch back"
+            variant="secondary"
+            style={styles.button}
+            onPress={() => switchLibrary(library)}
           />
         </View>
       )}

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {CENTERED_COLUMN, GAP, MARGIN, TYPOGRAPHY} from '../../theme/tokens';
 import {Button} from '../controls/button';
 import {Icon} from '../controls/icon';
@@ -22,8 +22,12 @@ export const AddTodoRow = observer(function AddTodoRow({entry, color}) {
   return (
     <View style={styles.container}>
       <Card>
-        <View style={styles.chips}>
-          <CaptureChips chips={entry.chips} onRemove={entry.ignoreChip} />
+        {/* Wrapped chips would push the input under a small phone's keyboard. */}
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}>
           {entry.tag_prefix !== null && (
             <TagSuggestions
               prefix={entry.tag_prefix}
@@ -32,7 +36,8 @@ export const AddTodoRow = observer(function AddTodoRow({entry, color}) {
               onChoose={completeTag}
             />
           )}
-        </View>
+          <CaptureChips chips={entry.chips} onRemove={entry.ignoreChip} />
+        </ScrollView>
         <View style={styles.row}>
           <Icon icon={Plus} color={color} />
           <TextInput
@@ -60,12 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: MARGIN,
     paddingVertical: 8,
   },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 8,
-    paddingHorizontal: GAP,
-  },
+  chips: {gap: 8, paddingHorizontal: GAP},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -34,7 +34,8 @@ export const PhotoTile = observer(function PhotoTile({note, onOpenMenu}) {
             <NoteTitle
               note={note}
               noteStyle={noteStyle}
-              numberOfLines={note.coverUri ? 1 : 4}
+              isNarrow={!note.coverUri}
+              numberOfLines={note.coverUri ? 1 : 3}
               variant="caption"
             />
           </View>

@@ -1,7 +1,7 @@
 import FileClock from 'lucide-react-native/icons/file-clock';
 import {observer} from 'mobx-react';
 import {formatWallClock} from '../../rules/date_labels';
-import {truncateText} from '../../rules/graphemes';
+import {ellipsizeText} from '../../rules/graphemes';
 import {parseBody} from '../../rules/html/parse_body';
 import {MAX_VERSIONS_PER_NOTE} from '../../rules/limits';
 import {toWallDateTime} from '../../rules/wall_clock';
@@ -18,8 +18,7 @@ function summarizeVersion({title, excerptHtml}) {
   const text = [title, ...parseBody(excerptHtml).plainText.split('\n')]
     .filter(line => line.trim())
     .join(' · ');
-  const summary = truncateText(text, MAX_SUMMARY_LENGTH);
-  return summary === text ? text : `${summary}…`;
+  return ellipsizeText(text, MAX_SUMMARY_LENGTH);
 }
 
 /** Resolves to the version that the user chose to restore. */

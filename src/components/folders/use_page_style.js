@@ -8,7 +8,8 @@ export function usePageStyle(folder) {
   const {background, palette, themeId} = useFolderStyle(folder);
   const isPlain = themeId === 'plain';
   const accent = isPlain ? palette.shade : background.ink;
-  const muted = isPlain ? theme.muted : background.mutedInk;
+  // mutedInk would lack contrast on PageBackdrop's shade.
+  const muted = isPlain ? theme.muted : background.ink;
   return {
     background: isPlain ? null : background,
     inks: useMemo(() => ({accent, muted}), [accent, muted]),

@@ -81,5 +81,5 @@ const useStyles = createThemedStyles(theme => ({
     backgroundColor: theme.overlay,
   },
   // Fits the longest label, so that a change of view does not move the switcher.
-  sortLabel: {minWidth: 58},
+  sortLabel: {minWidth: 58, textAlign: 'center'},
 }));

@@ -4,17 +4,21 @@ import {PRIORITY_LABELS} from '../../rules/note_types';
 import {Text} from '../controls/text';
 import {IconBadge} from '../style/icon_badge';
 
-/** A note's title in its font, between its own icon and its priority. */
+/**
+ * A note's title in its font, between its own icon and its priority. With
+ * `isNarrow`, the icon is above it and the priority is omitted.
+ */
 export function NoteTitle({
   note,
   noteStyle,
   isBold = true,
+  isNarrow = false,
   numberOfLines = 1,
   variant,
 }) {
   const {background, color, font, icon} = noteStyle;
   return (
-    <View style={styles.row}>
+    <View style={isNarrow ? styles.column : styles.row}>
       {(note.icon !== null || note.color !== null) && (
         <IconBadge icon={icon} color={color} size={20} />
       )}
@@ -24,13 +28,13 @@ export function NoteTitle({
         isBold={isBold}
         numberOfLines={numberOfLines}
         style={[
-          styles.title,
+          !isNarrow && styles.title,
           {color: note.done ? background.mutedInk : background.ink},
           note.done && styles.doneTitle,
         ]}>
         {getDisplayTitle(note)}
       </Text>
-      {note.priority > 0 && !note.done && (
+      {note.priority > 0 && !note.done && !isNarrow && (
         <Text
           variant="label"
           role="img"
@@ -45,6 +49,7 @@ export function NoteTitle({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
+  column: {gap: 4},
   title: {flex: 1},
   doneTitle: {textDecorationLine: 'line-through'},
 });

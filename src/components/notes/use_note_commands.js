@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {NOTE_TYPE_LABELS} from '../../rules/note_types';
+import {quoteName} from '../../rules/text_direction';
 import {formatCount} from '../../utils/format_count';
 import {useStores} from '../hooks/use_stores';
 import {ConfirmSheet} from '../sheets/confirm_sheet';
@@ -29,7 +30,7 @@ function createNoteCommands({folders, notes: noteStore, sheets, toasts}) {
         !source?.hasPasscode ||
         (await sheets.open(ConfirmSheet, {
           title: 'Move out of a locked folder?',
-          message: `The passcode of “${source.name}” will no longer protect what you move.`,
+          message: `The passcode of ${quoteName(source.name)} will no longer protect what you move.`,
           confirmLabel: 'Move',
         }));
       if (!isConfirmed || !(await noteStore.moveNotes(notes, folderId))) {

@@ -2,6 +2,7 @@ import {useFocusEffect, usePreventRemove} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useCallback, useEffect, useLayoutEffect} from 'react';
 import {FolderNotes} from '../../components/folders/folder_notes';
+import {PageBackdrop} from '../../components/folders/page_backdrop';
 import {usePageStyle} from '../../components/folders/use_page_style';
 import {FolderHeader} from '../../components/header/folder_header';
 import {SelectionHeader} from '../../components/header/selection_header';
@@ -9,7 +10,6 @@ import {useLiveQuery} from '../../components/hooks/use_live_query';
 import {useStores} from '../../components/hooks/use_stores';
 import {Screen} from '../../components/layout/screen';
 import {FolderGate} from '../../components/locks/folder_gate';
-import {Backdrop} from '../../components/style/backdrop';
 
 const UnlockedFolder = observer(function UnlockedFolder({folder}) {
   const {folder_notes: folderNotes} = useStores();
@@ -25,9 +25,7 @@ const UnlockedFolder = observer(function UnlockedFolder({folder}) {
 
   return (
     <Screen
-      backdrop={
-        background && <Backdrop background={background} patternOpacity={0.4} />
-      }
+      backdrop={background && <PageBackdrop background={background} />}
       header={
         folderNotes.is_selecting ? (
           <SelectionHeader />

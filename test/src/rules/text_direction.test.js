@@ -20,9 +20,9 @@ test('isolateText returns left-to-right text unchanged', () => {
 });
 
 test('isolateText isolates text that only ends in right-to-left letters', () => {
-  expect(isolateText('Buy חלב')).toBe('\u2068Buy חלב\u2069');
+  expect(isolateText('Buy חלב')).toBe('\u200E\u2068Buy חלב\u2069');
 });
 
 test('quoteName puts the quotation marks outside the isolate', () => {
-  expect(quoteName('חלב')).toBe('“\u2068חלב\u2069”');
+  expect(quoteName('חלב')).toBe('“\u200E\u2068חלב\u2069”');
 });
