@@ -13,12 +13,19 @@ import {listFileUris} from '../rules/record_files';
 import {createId} from '../utils/ids';
 import {BaseModel} from './models/BaseModel';
 
+const NEW_FILE_GRACE_MS = 5 * 60 * 1000;
+
+const isRecentFile = ({allocatedAt}) =>
+  Date.now() - allocatedAt < NEW_FILE_GRACE_MS;
+
 /** The open library: its database connection, its gate and its files. */
 export const LibraryStore = BaseModel.named('LibraryStore')
   .volatile(() => ({
     id: null,
     connection: null,
     unlocked_scopes: [],
+    // The `{fileUri, allocatedAt}` of new files, whose rows may still be coming.
+    recent_files: [],
     // Increases whenever a query's result may have changed.
     revision: 0,
     // Increases whenever content that was readable must be dropped.
@@ -78,6 +85,10 @@ export const LibraryStore = BaseModel.named('LibraryStore')
     /** Returns a new file URI. The file is deleted unless a row references it. */
     async allocateFileUri(extension) {
       const fileUri = `files/${createId()}.${extension}`;
+      self.recent_files = [
+        ...self.recent_files.filter(isRecentFile),
+        {fileUri, allocatedAt: Date.now()},
+      ];
       await addOrphanCandidates(self.db, [fileUri]);
       return fileUri;
     },
@@ -96,6 +107,7 @@ export const LibraryStore = BaseModel.named('LibraryStore')
         await listOrphanFiles(db),
         openNotes.flatMap(listFileUris),
         root.media.suspended_file_uris,
+        self.recent_files.filter(isRecentFile).map(file => file.fileUri),
       );
       for (const fileUri of fileUris) {
         await services.files.remove(`${directory}/${fileUri}`);

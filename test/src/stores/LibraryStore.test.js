@@ -1,7 +1,9 @@
+import {addHours} from 'date-fns/addHours';
 import {duplicateNote} from '../../../src/db/note_inserts';
 import {getNote} from '../../../src/db/note_records';
 import {updateNote} from '../../../src/db/note_updates';
 import {trashNotes} from '../../../src/db/trash';
+import {installFakeClock} from '../../support/clock';
 import {failAllWrites} from '../../support/faults';
 import {buildAttachment} from '../../support/records';
 import {addFile} from '../../support/seeding';
@@ -15,9 +17,12 @@ let fileUri;
 let folderId;
 
 beforeEach(async () => {
+  installFakeClock();
   store = await startStore();
   folderId = await createTestFolder(store.db);
   fileUri = await addFile(store, Buffer.from('photo'));
+  // A new file is exempt from clean-up for a few minutes.
+  jest.setSystemTime(addHours(Date.now(), 1));
 });
 
 function buildPhoto() {
@@ -43,6 +48,12 @@ async function isFileKeptAfterRestart() {
 
 test('a file whose row was never written is deleted', async () => {
   expect(await isFileKeptAfterRestart()).toBe(false);
+});
+
+test('emptying the trash keeps a file whose row is about to be written', async () => {
+  fileUri = await addFile(store, Buffer.from('new photo'));
+  await store.trash.emptyTrash();
+  expect(await isFileKept()).toBe(true);
 });
 
 test('the file of a deleted picture is deleted', async () => {
