@@ -34,6 +34,8 @@ export default defineConfig(({mode}) => {
       extensions,
     },
     optimizeDeps: {
+      // The scan skips workers, and a dependency found later reloads the page.
+      entries: ['index.html', '**/*_worker.js'],
       include: ['react/jsx-runtime'],
       exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: {

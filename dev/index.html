@@ -29,8 +29,8 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./touch_behavior.js"></script>
-    <script type="module" src="./dialog_semantics.js"></script>
-    <script type="module" src="./main.js"></script>
+    <script type="module" src="/touch_behavior.js"></script>
+    <script type="module" src="/dialog_semantics.js"></script>
+    <script type="module" src="/main.js"></script>
   </body>
 </html>

@@ -31,8 +31,11 @@ window.tuckleaf = {store, addSampleLibrary};
 addRequestedSamples();
 
 AppRegistry.registerComponent('main', () => () => <App store={store} />);
-startFileServer().then(() =>
+startFileServer().then(() => {
   AppRegistry.runApplication('main', {
     rootTag: document.getElementById('root'),
-  }),
-);
+  });
+  if (import.meta.env.DEV && navigator.onLine) {
+    fetch('/cache-app');
+  }
+});

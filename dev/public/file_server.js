@@ -13,3 +13,5 @@ self.addEventListener('fetch', event => {
     );
   }
 });
+
+self.importScripts('app_cache.js');

@@ -12,7 +12,6 @@ import {
   getButton,
   getFolderCard,
   killDevice,
-  openApp,
   seedFolder,
   setFlag,
   test,
@@ -26,6 +25,7 @@ import {
   getPictures,
   saveSketch,
 } from './support/media';
+import {enterAirplaneMode} from './support/offline';
 import {
   addCameraExif,
   createPhoto,
@@ -37,16 +37,6 @@ import {
 // JPEG shifts each channel slightly.
 const RED_PATTERN = /^#F.0.0.$/;
 const BLUE_PATTERN = /^#0.0.F.$/;
-
-/** Takes the browser offline. The app's own files stand for its installed bundle. */
-async function enterAirplaneMode(page) {
-  await page.context().route(
-    ({pathname}) => pathname === '/' || pathname.startsWith('/assets/'),
-    async route => route.fulfill({response: await route.fetch()}),
-  );
-  await page.context().setOffline(true);
-  await openApp(page);
-}
 
 test('acceptance 4: a photo and a drawing made offline survive a restart', async ({
   launchDevice,
