@@ -1,9 +1,11 @@
 // Converts text from Quick Memo or the add row into note fields.
+import trim from 'lodash/trim';
 import {findChips, splitAtChips} from './capture_chips';
 import {
   buildChecklistHtml,
   convertTextToHtml,
   normalizeText,
+  splitItemLines,
   splitLines,
 } from './html/text_to_html';
 import {splitLongTitle} from './note_titles';
@@ -17,12 +19,14 @@ export function getTitleLine(text) {
   return blankPrefix + splitLines(line)[0];
 }
 
+/** Also removes the separators that the phrases leave at either end. */
 function removeChipPhrases(line, chips) {
-  return splitAtChips(line, chips)
+  const remainder = splitAtChips(line, chips)
     .filter(segment => !segment.isMarked)
     .map(segment => segment.text.trimEnd())
     .join('')
     .trim();
+  return chips.length > 0 ? trim(remainder, ',; ') : remainder;
 }
 
 /** The first line is the title, and each further line is a sub-item. */
@@ -33,9 +37,7 @@ export function buildTodoFields(text, now, ignoredKeys) {
   const {title, overflow} = splitLongTitle(
     normalizeText(removeChipPhrases(titleLine, chips) || titleLine.trim()),
   );
-  const itemTexts = splitLines(text.slice(titleLine.length))
-    .map(line => line.trim())
-    .filter(Boolean);
+  const itemTexts = splitItemLines(text.slice(titleLine.length));
   const repeat = getValue('repeat') ?? 'none';
   const dueAt =
     getValue('due') ?? (repeat === 'none' ? null : getDatePart(now));

@@ -10,6 +10,7 @@ import {
   TIME_PHRASE,
   TIME_RANGE,
   WEEKDAY,
+  WEEKDAY_LIST_REPEAT,
 } from './capture_dates';
 import {isWithinLength} from './graphemes';
 import {MAX_TAG_LENGTH} from './limits';
@@ -37,17 +38,20 @@ const PATTERNS = {
 };
 
 const FINAL_TAG_PATTERN = /(?:^| )#([\p{L}\p{M}\p{N}_-]*)$/u;
-const TIME_RANGE_PATTERN = createPattern(TIME_RANGE);
+const UNSUPPORTED_PATTERN = createPattern(
+  `${TIME_RANGE}|${WEEKDAY_LIST_REPEAT}`,
+);
 
 /**
  * Replaces the spaces and marks that dictation and CJK keyboards insert, and
- * masks time ranges, which a chip cannot store. Every offset is preserved.
+ * masks time ranges and lists of weekdays, which a chip cannot store. Every
+ * offset is preserved.
  */
 function normalizeForMatching(text) {
   return text
     .replace(/\s/g, ' ')
     .replace(/[＃！]/g, mark => mark.normalize('NFKC'))
-    .replace(TIME_RANGE_PATTERN, range => '_'.repeat(range.length));
+    .replace(UNSUPPORTED_PATTERN, phrase => '_'.repeat(phrase.length));
 }
 
 function findPhrases(text, kind) {

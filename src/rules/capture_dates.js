@@ -1,6 +1,7 @@
 // chrono reads almost any word as a date ("sun", "May", "night"), so it only
 // resolves the phrases that these patterns accept.
 import {casual as chrono} from 'chrono-node/en';
+import range from 'lodash/range';
 import {
   addWallDays,
   getDatePart,
@@ -27,12 +28,21 @@ const WEEKDAY_PATTERN = new RegExp(
 const MONTH_DATE = `(?:${DAY} (?:of )?${MONTH}|${MONTH} ${DAY}(?! ?[ap]\\.?m))(?:,? 20\\d\\d)?`;
 // "sun" and "sat" are weekdays only if no ordinary word follows.
 const FINAL_SHORT_WEEKDAY = `${SHORT_WEEKDAY}(?= *(?:$|[#!]|at |\\d))`;
+// In "on the 3rd floor", an ordinary word follows, so it is not a date.
+const FINAL_ORDINAL =
+  '\\d{1,2}(?:st|nd|rd|th)(?=[,.]? *(?:$|[#!]|at |every |\\d))';
+const ORDINAL_PHRASE_PATTERN = /^(?:on|by) the (\d+)[a-z]+$/i;
+// The longest gap between two 31sts.
+const MAX_DAYS_TO_ORDINAL = 61;
 
 const TWELVE_HOUR_PATTERN = /\b([1-9]|1[01]):\d\d$/;
 const AFTERNOON_PATTERN = /\b(?:afternoon|evening)\b/i;
 const NIGHT_PATTERN = /\btonight\b|(?:\bat|day|tomorrow) night\b/i;
 // Earlier hours of a night are after midnight.
 const FIRST_NIGHT_PM_HOUR = 5;
+// Earlier hours are in the afternoon, unless the text has one of these words.
+const FIRST_DEFAULT_AM_HOUR = 7;
+const EARLY_HOURS_PATTERN = /\b(?:morning|(?:to)?night)\b/i;
 
 // Each `[pattern, replacement]` gives a form that chrono parses as a whole.
 const PHRASE_REWRITES = [
@@ -44,22 +54,37 @@ const PHRASE_REWRITES = [
 
 export const TIME_RANGE = `${CLOCK_TIME} ?(?:[-–]|to|till|until) ?${CLOCK_TIME}`;
 
+export const WEEKDAY_LIST_REPEAT = `every ${ANY_WEEKDAY}(?:(?:,? (?:and|or|to|&) | ?[,/–-] ?)(?:every )?${ANY_WEEKDAY})+`;
+
 export const TIME_PHRASE = `(?:(?:at|by) )?${CLOCK_TIME}|(?:at|by) (?:noon|midday)`;
 
 export const DATE_PHRASE = [
   '(?:by )?(?:today|tonight|(?:(?:the )?day after )?tomorrow)',
-  `(?:(?:on|by) )?(?:${ANY_WEEKDAY},? )?${MONTH_DATE}(?:,? (?:${WEEKDAY}|${FINAL_SHORT_WEEKDAY}))?`,
+  `(?:(?:on|by) (?:the )?)?(?:${ANY_WEEKDAY},? )?${MONTH_DATE}(?:,? (?:${WEEKDAY}|${FINAL_SHORT_WEEKDAY}))?`,
   `(?:(?:on|by) )?${WEEKDAY} next week|next week (?:on )?${WEEKDAY}`,
   `(?:(?:on|by) )?(?:(?:next|this) )?${WEEKDAY}`,
   `(?:on|next|this) ${FINAL_SHORT_WEEKDAY}`,
   `${SHORT_WEEKDAY}(?= (?:${TIME_PHRASE}))`,
+  `(?:on|by) the ${FINAL_ORDINAL}`,
   'next (?:week|month|year)',
   'in (?:\\d{1,3}|an?|one|two|three) (?:min(?:ute)?|hour|day|week|month|year)s?',
   '(?:(?:on|by) )?20\\d\\d-\\d\\d-\\d\\d',
 ].join('|');
 
+/** chrono does not parse a day without its month. */
+function findNextDayOfMonth(day, now) {
+  const dates = range(MAX_DAYS_TO_ORDINAL).map(dayCount =>
+    addWallDays(getDatePart(now), dayCount),
+  );
+  return dates.find(date => parseWallClock(date).getDate() === day) ?? null;
+}
+
 /** Returns the wall-clock value of a phrase, or null if it is no real date. */
 export function resolvePhrase(typedPhrase, now) {
+  const ordinalMatch = typedPhrase.match(ORDINAL_PHRASE_PATTERN);
+  if (ordinalMatch) {
+    return findNextDayOfMonth(Number(ordinalMatch[1]), now);
+  }
   const phrase = PHRASE_REWRITES.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     typedPhrase,
@@ -83,11 +108,13 @@ export function resolvePhrase(typedPhrase, now) {
   return isBareMonth ? null : toWallDate(start.date());
 }
 
-/** Appends "pm" to a time such as "8:30" if `text` names that part of the day. */
+/** Appends "pm" to a time such as "3:30" if its hour or `text` implies that. */
 export function addMeridiem(timePhrase, text) {
   const hour = Number(timePhrase.match(TWELVE_HOUR_PATTERN)?.[1] ?? 0);
+  const isDefaultPm =
+    hour < FIRST_DEFAULT_AM_HOUR && !EARLY_HOURS_PATTERN.test(text);
   const isPm =
-    (hour > 0 && AFTERNOON_PATTERN.test(text)) ||
+    (hour > 0 && (isDefaultPm || AFTERNOON_PATTERN.test(text))) ||
     (hour >= FIRST_NIGHT_PM_HOUR && NIGHT_PATTERN.test(text));
   return isPm ? `${timePhrase}pm` : timePhrase;
 }

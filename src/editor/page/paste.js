@@ -2,16 +2,23 @@ import {Fragment, Slice} from '@tiptap/pm/model';
 import {handlePaste as pasteIntoCells} from '@tiptap/pm/tables';
 import {assertBodySize} from '../../rules/body_size';
 import {cleanHtml} from '../../rules/html/clean_html';
-import {convertTextToHtml} from '../../rules/html/text_to_html';
+import {convertTextToHtml, splitItemLines} from '../../rules/html/text_to_html';
 import {getUserMessage} from '../../rules/user_error';
 import {showNotice} from './app_messages';
 import {insertBlocks} from './block_insertion';
+import {findCurrentItem} from './checklist';
 import {findPictures} from './schema/picture';
 import {parseBlocks} from './serialization';
 import {markAsAction} from './transactions/undo_groups';
 
 const NOTHING_TO_PASTE_MESSAGE =
   'There is no text to paste. To add a picture, use Attach.';
+
+/** Several lines pasted into a list become items, which need no text bullets. */
+function removeListMarkers(editor, text) {
+  const lines = findCurrentItem(editor.state.selection) && splitItemLines(text);
+  return lines?.length > 1 ? lines.join('\n') : text;
+}
 
 function convertToNoteHtml(editor, {html, text}) {
   const attachmentIds = findPictures(editor.state.doc)
@@ -24,7 +31,7 @@ function convertToNoteHtml(editor, {html, text}) {
   }
   // Checking before the conversion rejects oversized text early.
   assertBodySize(text);
-  const noteHtml = convertTextToHtml(text);
+  const noteHtml = convertTextToHtml(removeListMarkers(editor, text));
   assertBodySize(noteHtml);
   return noteHtml;
 }

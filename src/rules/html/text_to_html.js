@@ -3,8 +3,17 @@ import {escapeText} from 'entities/escape';
 // XML, and therefore xmldom and ENML, cannot represent these characters.
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t]/gu;
 
+const LIST_MARKER_PATTERN = /^\s*(?:[-*•]\s+)?(?:(?:\[ ?\]|☐)\s*)?/;
+
 export function splitLines(text) {
   return text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/);
+}
+
+/** Returns the non-blank lines of `text` without their bullets or empty boxes. */
+export function splitItemLines(text) {
+  return splitLines(text)
+    .map(line => line.replace(LIST_MARKER_PATTERN, '').trim())
+    .filter(Boolean);
 }
 
 /** Converts line breaks to "\n" and removes the other control characters. */

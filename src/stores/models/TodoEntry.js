@@ -1,16 +1,8 @@
 import {flow, getParent} from 'mobx-state-tree';
 import {createNotes} from '../../db/note_inserts';
-import {splitLines} from '../../rules/html/text_to_html';
+import {splitItemLines, splitLines} from '../../rules/html/text_to_html';
 import {addReaction} from '../add_reaction';
 import {CaptureDraft} from './CaptureDraft';
-
-const LIST_MARKER_PATTERN = /^\s*(?:[-*•]\s+)?(?:(?:\[ ?\]|☐)\s*)?/;
-
-function parseTodoLines(text) {
-  return splitLines(text)
-    .map(line => line.replace(LIST_MARKER_PATTERN, ''))
-    .filter(line => line.trim());
-}
 
 /** The add row of the To-do view. A line break stores the lines before it. */
 export const TodoEntry = CaptureDraft.named('TodoEntry')
@@ -74,7 +66,7 @@ export const TodoEntry = CaptureDraft.named('TodoEntry')
     submit: flow(function* () {
       const folderNotes = getParent(self);
       const folderId = folderNotes.folder_id;
-      const lines = parseTodoLines(self.text);
+      const lines = splitItemLines(self.text);
       const todos = lines.map(line => self.buildFields(line));
       self.clearText();
       if (todos.length === 0) {

@@ -31,6 +31,9 @@ test.each([
   ['in an hour', '2027-01-07T15:30'],
   ['7 jan', '2027-01-07'],
   ['on 3rd of May', '2027-05-03'],
+  ['on the 3rd of May', '2027-05-03'],
+  ['on the 7th', '2027-01-07'],
+  ['by the 2nd at 9am', '2027-02-02T09:00'],
   ['March 14', '2027-03-14'],
   ['2 January', '2028-01-02'],
   ['2027-02-28', '2027-02-28'],
@@ -65,6 +68,8 @@ test.each([
   'print tomorrow’s agenda',
   'minutes from last monday',
   'pay on 31 February',
+  'meet on the 3rd floor',
+  'pay on the 32nd',
   'March 45 miles',
   'meet at 25:00',
   'book seat #12',
@@ -72,6 +77,8 @@ test.each([
   'Well done!',
   'wow !!!!',
   'gym every other monday',
+  'gym every monday and thursday',
+  'gym every Mon, Wed and Friday',
   'workshop from 2pm to 4pm',
   'workshop 2:00 - 3:00 pm',
 ])('"%s" stays text', text => {
@@ -89,6 +96,10 @@ test.each([
   ['Call tomorrow at 3:30 in the afternoon', '2027-01-08T15:30'],
   ['Film Friday night 9:15', '2027-01-08T21:15'],
   ['Book the evening class 09:30', '2027-01-08T09:30'],
+  ['Call Sam tomorrow 3:30', '2027-01-08T15:30'],
+  ['Flight tomorrow 06:15', '2027-01-08T06:15'],
+  ['Run tomorrow morning 6:15', '2027-01-08T06:15'],
+  ['Bus tomorrow 7:00', '2027-01-08T07:00'],
   ['Night shift ends 6:00', '2027-01-08T06:00'],
 ])('"%s" is due at %s', (text, dueAt) => {
   expect(parseTodo(text).dueAt).toBe(dueAt);
@@ -134,6 +145,8 @@ test.each([
   ['every Monday 8am', 'weekly', '2027-01-11T08:00'],
   ['every day', 'daily', '2027-01-07'],
   ['every month 31 jan', 'monthly', '2027-01-31'],
+  ['on the 1st every month', 'monthly', '2027-02-01'],
+  ['every month on the 31st', 'monthly', '2027-01-31'],
   ['every year', 'yearly', '2027-01-07'],
 ])('"Bins %s" repeats %s from %s', (phrase, repeat, dueAt) => {
   expect(parseTodo(`Bins ${phrase}`)).toMatchObject({
@@ -151,6 +164,13 @@ test('tags and priority leave the title', () => {
   });
 });
 
+test.each(['Buy milk, tomorrow', 'Tomorrow, Buy milk'])(
+  'the comma of "%s" leaves the title with the date',
+  text => {
+    expect(parseTodo(text).title).toBe('Buy milk');
+  },
+);
+
 test('a removed chip keeps its words in the title', () => {
   const text = 'Watch Tomorrow Never Dies';
   const [{phrases}] = findChips(text, THURSDAY_AFTERNOON);
@@ -163,6 +183,10 @@ test('further lines become sub-items', () => {
   expect(parseTodo('Pack\r\nSocks\n\n<Hat>').bodyHtml).toBe(
     '<ul data-type="taskList"><li data-checked="false"><p>Socks</p></li><li data-checked="false"><p>&lt;Hat&gt;</p></li></ul>',
   );
+});
+
+test('a sub-item loses its typed bullet', () => {
+  expect(parseTodo('Pack\n- Socks').bodyHtml).toContain('<p>Socks</p>');
 });
 
 test('a long title continues in the body at a word boundary', () => {

@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/page_environment.js */
-import {openInPage} from '../../../support/editor_page';
+import {buildListHtml, openInPage} from '../../../support/editor_page';
 
 const buildRow = (...texts) =>
   `<table><tbody><tr>${texts.map(text => `<td><p>${text}</p></td>`).join('')}</tr></tbody></table>`;
@@ -85,4 +85,10 @@ test('a paste that would take the note past 1 MB changes nothing', () => {
   page.runCommand('paste', {text});
   expect(page.state.disabledCommands).toContain('undo');
   expect(page.notices).toEqual([expect.stringContaining('up to 1 MB')]);
+});
+
+test('lines pasted into a list lose their text bullets', () => {
+  const page = openInPage({noteType: 'shopping'});
+  page.runCommand('paste', {text: '- Milk\n• Eggs'});
+  expect(page.bodyHtml).toBe(buildListHtml('Milk', 'Eggs'));
 });
