@@ -13,11 +13,7 @@ import {BaseModel} from './models/BaseModel';
 
 /** Commands on stored notes, shared by every screen that lists them. */
 export const NoteStore = BaseModel.named('NoteStore').actions(self => {
-  function buildReopenAction(noteId) {
-    return {label: 'Undo', onPress: () => self.setDone({id: noteId}, false)};
-  }
-
-  function announceNextOccurrence(noteId, nextNote) {
+  function announceNextOccurrence(nextNote, undoAction) {
     const {app, toasts} = self.root;
     const skipAction = {
       label: 'Skip to today',
@@ -26,18 +22,19 @@ export const NoteStore = BaseModel.named('NoteStore').actions(self => {
     };
     toasts.show(
       `Next due: ${formatWallClock(nextNote.dueAt, app.now)}`,
-      getDatePart(nextNote.dueAt) < app.today
-        ? skipAction
-        : buildReopenAction(noteId),
+      getDatePart(nextNote.dueAt) < app.today ? skipAction : undoAction,
     );
   }
 
   async function storeDone(noteId, done, offersUndo) {
     const nextNote = await setTodoDone(self.db, noteId, done);
+    const undoAction = offersUndo
+      ? {label: 'Undo', onPress: () => self.setDone({id: noteId}, false)}
+      : undefined;
     if (nextNote) {
-      announceNextOccurrence(noteId, nextNote);
+      announceNextOccurrence(nextNote, undoAction);
     } else if (done && offersUndo) {
-      self.root.toasts.show('To-do done', buildReopenAction(noteId));
+      self.root.toasts.show('To-do done', undoAction);
     }
   }
 

@@ -5,6 +5,7 @@ import {
   getFolderCard,
   killDevice,
   openApp,
+  setFlag,
   setForeground,
   test,
 } from './support/fixtures';
@@ -86,6 +87,26 @@ test('a link opens capture with its text', async ({page}) => {
 
   await expect(page.getByLabel('Memo text')).toHaveValue('Buy milk');
   await expect(page.getByRole('checkbox', {name: 'To-do'})).toBeChecked();
+});
+
+test('typing continues after the text of a link', async ({page}) => {
+  await openApp(
+    page,
+    `/?link=${encodeURIComponent('tuckleaf://memo?text=Buy')}`,
+  );
+  await expect(page.getByLabel('Memo text')).toBeFocused();
+  await page.keyboard.type(' milk');
+
+  await expect(page.getByLabel('Memo text')).toHaveValue('Buy milk');
+});
+
+test('a typed time warns that notifications are off', async ({page}) => {
+  await openApp(page);
+  await setFlag(page, 'notifications', 'denied');
+  await typeMemo(page, 'Oven 6pm');
+  await page.getByRole('checkbox', {name: 'To-do'}).click();
+
+  await expect(page.getByText('18:00 · Notifications off')).toBeVisible();
 });
 
 test('ten to-dos typed fast arrive whole and in order', async ({page}) => {

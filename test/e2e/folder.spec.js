@@ -106,3 +106,11 @@ test('the first line of a note without a title wraps', async ({page}) => {
 
   await expect(page.getByText(line)).toHaveCSS('-webkit-line-clamp', '3');
 });
+
+test('a to-do without a due date shows no date', async ({page}) => {
+  await openSeededFolder(page, {view: 'list'}, [
+    {type: 'todo', title: 'Alpha'},
+  ]);
+
+  await expect(getNoteCell(page, 'Alpha')).toHaveText('Alpha');
+});

@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
 import Hash from 'lucide-react-native/icons/hash';
@@ -6,6 +7,7 @@ import {observer} from 'mobx-react';
 import {formatWallClock} from '../../rules/date_labels';
 import {PRIORITY_LABELS} from '../../rules/note_types';
 import {REPEAT_LABELS} from '../../rules/repeats';
+import {getTimePart} from '../../rules/wall_clock';
 import {Chip} from '../controls/chip';
 import {useStores} from '../hooks/use_stores';
 
@@ -16,17 +18,25 @@ const CHIP_KINDS = {
   priority: {icon: Flag, formatLabel: priority => PRIORITY_LABELS[priority]},
 };
 
+function describeChip({kind, value}, now, isPermissionDenied) {
+  const {icon, formatLabel} = CHIP_KINDS[kind];
+  const label = formatLabel(value, now);
+  const setsAlarm = kind === 'due' && getTimePart(value);
+  return setsAlarm && isPermissionDenied
+    ? {icon: BellOff, label: `${label} · Notifications off`}
+    : {icon, label};
+}
+
 export const CaptureChips = observer(function CaptureChips({
   chips,
   inkColor,
   onRemove,
 }) {
-  const {now} = useStores().app;
+  const {app, reminders} = useStores();
   return chips.map(chip => (
     <Chip
       key={`${chip.kind}:${chip.value}`}
-      icon={CHIP_KINDS[chip.kind].icon}
-      label={CHIP_KINDS[chip.kind].formatLabel(chip.value, now)}
+      {...describeChip(chip, app.now, reminders.is_permission_denied)}
       inkColor={inkColor}
       // The date that "every monday" implies has no phrase of its own.
       onRemove={chip.phrases.length > 0 ? () => onRemove(chip) : undefined}

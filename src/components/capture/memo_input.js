@@ -10,12 +10,19 @@ import {MarkedText} from '../controls/marked_text';
 import {useStores} from '../hooks/use_stores';
 import {createThemedStyles, useTheme} from '../hooks/use_theme';
 
+const getEndSelection = ({length}) =>
+  length > 0 ? {start: length, end: length} : undefined;
+
 /** A transparent copy of the text behind the input marks the chips' phrases. */
 export const MemoInput = observer(function MemoInput({inputRef}) {
   const {capture} = useStores();
   const theme = useTheme();
   const styles = useStyles();
   const [isScrolled, setIsScrolled] = useState(false);
+  // Text from a link would otherwise have the caret at its start.
+  const [initialSelection, setInitialSelection] = useState(() =>
+    getEndSelection(capture.text),
+  );
   return (
     <View style={styles.container}>
       {capture.chips.length > 0 && !isScrolled && (
@@ -40,6 +47,8 @@ export const MemoInput = observer(function MemoInput({inputRef}) {
         placeholderTextColor={`${theme.onSticky}99`}
         cursorColor={theme.onSticky}
         value={capture.text}
+        selection={initialSelection}
+        onFocus={() => setInitialSelection(undefined)}
         onChangeText={capture.setText}
         onScroll={({nativeEvent}) =>
           setIsScrolled(nativeEvent.contentOffset?.y !== 0)

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatAnniversaryCountdown} from '../../rules/anniversaries';
 import {formatWallClock} from '../../rules/date_labels';
 import {isOverdue} from '../../rules/due_dates';
+import {isTodo} from '../../rules/note_types';
 import {isRepeating, REPEAT_LABELS} from '../../rules/repeats';
 import {Icon} from '../controls/icon';
 import {Text} from '../controls/text';
@@ -32,14 +33,16 @@ export const NoteMeta = observer(function NoteMeta({
     .filter(Boolean)
     .join(' · ');
   const hasAlarm = note.alarmAt !== null && note.alarmAt > now && !note.done;
+  // On a to-do, a fallback date would be read as its due date.
+  const label = text || (!isTodo(note) && fallback);
 
-  if (!text && !fallback && !hasAlarm) {
+  if (!label && !hasAlarm) {
     return null;
   }
   return (
     <View style={styles.row}>
       <Text variant="caption" numberOfLines={1} style={[styles.text, {color}]}>
-        {text || fallback}
+        {label}
       </Text>
       {isRepeating(note) && <Icon icon={Repeat} size={13} color={color} />}
       {hasAlarm && <Icon icon={Bell} size={13} color={color} />}
