@@ -6,15 +6,15 @@ const LONG_PRESS_MS = 300;
 
 let press = null;
 
-function listen(type, listener) {
+function addCaptureListener(type, listener) {
   window.addEventListener(type, listener, {capture: true, passive: false});
 }
 
-listen('pointerdown', ({clientX, clientY, target, timeStamp}) => {
+addCaptureListener('pointerdown', ({clientX, clientY, target, timeStamp}) => {
   press = {clientX, clientY, target, timeStamp, dragDelay: null};
 });
 
-listen('pointermove', ({buttons, clientX, clientY, timeStamp}) => {
+addCaptureListener('pointermove', ({buttons, clientX, clientY, timeStamp}) => {
   const isDrag =
     buttons > 0 &&
     press &&
@@ -24,7 +24,7 @@ listen('pointermove', ({buttons, clientX, clientY, timeStamp}) => {
   }
 });
 
-listen('touchmove', event => {
+addCaptureListener('touchmove', event => {
   const heldMs = press.dragDelay ?? event.timeStamp - press.timeStamp;
   if (event.cancelable && heldMs > LONG_PRESS_MS) {
     event.preventDefault();
@@ -39,14 +39,14 @@ function isRetargeted({target, timeStamp}) {
   );
 }
 
-listen('click', event => {
+addCaptureListener('click', event => {
   const isPointerClick = event.detail > 0;
   if (isPointerClick && (press.dragDelay !== null || isRetargeted(event))) {
     event.stopPropagation();
   }
 });
 
-listen('contextmenu', event => {
+addCaptureListener('contextmenu', event => {
   if (
     event.pointerType === 'touch' &&
     !event.target.matches('input, textarea')

@@ -1,4 +1,5 @@
-import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdtempSync} from 'node:fs';
+import {rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
@@ -16,6 +17,9 @@ export function addCleanup(task) {
 
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), 'tuckleaf-'));
-  addCleanup(() => rmSync(directory, {recursive: true, force: true}));
+  // Retried, because the reminder planner can still be writing a setting.
+  addCleanup(() =>
+    rm(directory, {recursive: true, force: true, maxRetries: 3}),
+  );
   return directory;
 }
