@@ -1,6 +1,6 @@
 import {getAnniversaryFilters} from '../rules/anniversaries';
 import {getEndOfDay} from '../rules/wall_clock';
-import {parseNoteRow, SUMMARY_COLUMNS} from './note_rows';
+import {parseSummaryRow, SUMMARY_COLUMNS} from './note_rows';
 
 const CALENDAR_DAYS = `calendar_day AS MATERIALIZED (
   SELECT value ->> 'date' AS date, value ->> 'endOfDay' AS endOfDay,
@@ -88,5 +88,5 @@ export async function listDayNotes(db, date, {after, limit}) {
       limit,
     ],
   );
-  return rows.map(parseNoteRow);
+  return rows.map(parseSummaryRow);
 }

@@ -1,7 +1,7 @@
 // Keyset paging: `after` is the last row of the previous page.
 import {getEndOfDay} from '../rules/wall_clock';
 import {buildOrderBy, getNoteOrder} from './note_order';
-import {parseNoteRow, SUMMARY_COLUMNS} from './note_rows';
+import {parseSummaryRow, SUMMARY_COLUMNS} from './note_rows';
 
 export const PAGE_SIZE = 50;
 
@@ -61,7 +61,7 @@ export async function listFolderNotes(
       limit,
     ],
   );
-  return rows.map(parseNoteRow);
+  return rows.map(parseSummaryRow);
 }
 
 export async function countDoneNotes(db, folderId) {
@@ -81,5 +81,5 @@ export async function listDueTodos(db, today, {after, limit = PAGE_SIZE} = {}) {
      ORDER BY deadline, serial LIMIT ?`,
     [getEndOfDay(today), after?.deadline ?? '', after?.serial ?? 0, limit],
   );
-  return rows.map(parseNoteRow);
+  return rows.map(parseSummaryRow);
 }

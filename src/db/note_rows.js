@@ -39,7 +39,9 @@ export const NOTE_COLUMNS = [
 ];
 
 /** Selects what a list needs from a gate view that is aliased as `note`. */
-export const SUMMARY_COLUMNS = `note.*,
+export const SUMMARY_COLUMNS = `serial, note.id, folderId, type, title, preview,
+  tags, color, icon, font, fontSize, themeId, priority, dueAt, deadline, repeat,
+  alarmAt, done, itemCount, checkedCount, diaryDate, updatedAt, deletedAt,
   (SELECT thumbnailUri FROM attachments WHERE id = note.coverAttachmentId)
     AS coverUri,
   ${buildDetailSelect('anniversary')} AS anniversary`;
@@ -53,15 +55,19 @@ function parseAnniversary(json) {
   };
 }
 
+/** Converts in place, which is faster than copying each row. */
+export function parseSummaryRow(row) {
+  row.tags = JSON.parse(row.tags);
+  row.done = Boolean(row.done);
+  row.anniversary &&= parseAnniversary(row.anniversary);
+  return row;
+}
+
+/** `row` has every column of the notes table. */
 export function parseNoteRow(row) {
-  return {
-    ...row,
-    tags: JSON.parse(row.tags),
-    done: Boolean(row.done),
-    readOnly: Boolean(row.readOnly),
-    deleted: Boolean(row.deleted),
-    anniversary: row.anniversary && parseAnniversary(row.anniversary),
-  };
+  row.readOnly = Boolean(row.readOnly);
+  row.deleted = Boolean(row.deleted);
+  return parseSummaryRow(row);
 }
 
 /** Returns the columns that are derived from the result of parseBody. */

@@ -1,10 +1,11 @@
 import {buildMatchExpression} from '../rules/search_tokens';
 import {PAGE_SIZE} from './note_lists';
+import {parseSummaryRow} from './note_rows';
 import {indexPendingNotes} from './search_index';
 
 // Converting columns to JavaScript values is most of a search's time.
 const HIT_COLUMNS = `id, folderId, type, title, preview, tags, color, icon, font,
-  fontSize, themeId, updatedAt, diaryDate, searchId`;
+  fontSize, themeId, done, updatedAt, diaryDate, searchId`;
 
 // CROSS JOIN keeps the index as the outer loop, so the scan stops at the limit.
 function buildSearchSql(indexName, condition) {
@@ -52,8 +53,5 @@ export async function searchNotes(
     titleRows.length < limit
       ? await queryIndex('text_index', limit - titleRows.length)
       : [];
-  return [...titleRows, ...textRows].map(row => ({
-    ...row,
-    tags: JSON.parse(row.tags),
-  }));
+  return [...titleRows, ...textRows].map(parseSummaryRow);
 }

@@ -3,7 +3,7 @@
 import {subDays} from 'date-fns/subDays';
 import {TRASH_RETENTION_DAYS} from '../rules/limits';
 import {PAGE_SIZE} from './note_lists';
-import {parseNoteRow, SUMMARY_COLUMNS} from './note_rows';
+import {parseSummaryRow, SUMMARY_COLUMNS} from './note_rows';
 import {buildUpdate} from './statements';
 
 const IS_IN_TRASH = `(deleted = 1
@@ -64,7 +64,7 @@ export async function listTrashedNotes(db, {after, limit = PAGE_SIZE} = {}) {
      ORDER BY deletedAt DESC, serial DESC LIMIT ?`,
     [after?.deletedAt ?? Number.MAX_SAFE_INTEGER, after?.serial ?? 0, limit],
   );
-  return rows.map(parseNoteRow);
+  return rows.map(parseSummaryRow);
 }
 
 /** Lists the notes that were trashed together with `folderId`. */
@@ -79,7 +79,7 @@ export async function listTrashedFolderNotes(
      ORDER BY serial DESC LIMIT ?`,
     [folderId, after?.serial ?? Number.MAX_SAFE_INTEGER, limit],
   );
-  return rows.map(parseNoteRow);
+  return rows.map(parseSummaryRow);
 }
 
 /** Returns `{folderId, noteCount}` for each folder with notes in the trash. */

@@ -1,5 +1,6 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
+import zipObject from 'lodash/zipObject';
 
 // A database needs one pool slot for itself and one for its write-ahead log.
 const SPARE_SLOT_COUNT = 4;
@@ -18,10 +19,11 @@ function executeStatement({sqlite, statements}, sql, parameters) {
       statement.bind(parameters);
     }
     while (statement.step()) {
-      rows.push(statement.get({}));
+      rows.push(statement.get([]));
     }
     statement.reset(true);
-    return rows;
+    const columnNames = rows.length > 0 ? statement.getColumnNames() : [];
+    return rows.map(values => zipObject(columnNames, values));
   } catch (error) {
     statements.delete(sql);
     statement.finalize();
