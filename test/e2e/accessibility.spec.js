@@ -29,7 +29,7 @@ import {
   chooseNewPasscode,
   enterPasscode,
   seedLockedFolder,
-  leaveAndReturn,
+  suspendAndResumeApp,
 } from './support/locks';
 import {attachPhotos, drawRow, getPictures, saveSketch} from './support/media';
 import {createPhoto} from './support/photos';
@@ -235,7 +235,7 @@ test.describe('axe finds nothing serious in', () => {
     await openTab(page, 'Home');
     await openAndCheck(page, 'Diary');
     await checkSheet(page, 'Forgot passcode');
-    await leaveAndReturn(page);
+    await suspendAndResumeApp(page);
     await checkScreen(page, 'Enter your passcode');
   });
 

@@ -18,7 +18,7 @@ import {
   expectNoLeak,
   SECRET_WORD,
   seedPasscode,
-  leaveAndReturn,
+  suspendAndResumeApp,
 } from './support/locks';
 
 const getAppLock = page => page.getByText('Enter your passcode');
@@ -76,7 +76,7 @@ test('leaving the app abandons a change that was authorized', async ({
   await choosePasscodeOption(page, 'Change passcode');
   await enterPasscode(page);
   await page.getByText('Choose a new passcode').waitFor();
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -94,7 +94,7 @@ test('the wait survives kills and a change of clock', async ({
 }) => {
   let page = await launchDevice();
   await seedPasscode(page, 'app');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await enterPasscode(page, '1111'.repeat(4));
   await page.getByText('Wrong passcode. 1 try before a wait.').waitFor();
   await killDevice(page);
@@ -118,7 +118,7 @@ test('the Lock screen takes a Quick Memo and shows nothing else', async ({
   page,
 }) => {
   await openProtectedApp(page);
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await getButton(page, 'Quick Memo').click();
   await page.getByLabel('Memo text').fill('Buy stamps');
   await expect(page.getByRole('button', {name: /^Folder:|editor/})).toHaveCount(
@@ -135,7 +135,7 @@ test('a lock closes an open Quick Memo and keeps its text', async ({page}) => {
   await openProtectedApp(page);
   await getButton(page, 'Quick Memo').click();
   await page.getByLabel('Memo text').fill('Pay rent');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page, 'pay rent');
   await enterPasscode(page);
   await getFolderCard(page, 'Quick Memos').click();
@@ -160,11 +160,11 @@ test('Face ID unlocks on return until a face is added', async ({page}) => {
   await faceIdSwitch.click();
   await enterPasscode(page);
   await expect(faceIdSwitch).toBeChecked();
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expect(faceIdSwitch).toBeChecked();
 
   await setFlag(page, 'biometricEnrollment', '2');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expect(page.getByText(/is now off/)).toBeVisible();
   await enterPasscode(page);
   await expect(faceIdSwitch).not.toBeChecked();
@@ -172,7 +172,7 @@ test('Face ID unlocks on return until a face is added', async ({page}) => {
 
 test('the Lock screen fits small and landscape windows', async ({page}) => {
   await openProtectedApp(page);
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   for (const size of [
     {width: 320, height: 568},
     {width: 844, height: 390},
@@ -191,7 +191,7 @@ test('the Lock screen fits small and landscape windows', async ({page}) => {
 
 test('the Lock screen has no accessibility violations', async ({page}) => {
   await openProtectedApp(page);
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await enterPasscode(page, '1111');
   await page.getByText(/^Wrong passcode/).waitFor();
   const {violations} = await new AxeBuilder({page})

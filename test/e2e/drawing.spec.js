@@ -1,7 +1,11 @@
 import {getTitle, openNote, openSeededNote} from './support/editor';
 import {expect, getButton, seedFolder, test} from './support/fixtures';
 import {dragAcross} from './support/gestures';
-import {enterPasscode, seedPasscode, leaveAndReturn} from './support/locks';
+import {
+  enterPasscode,
+  seedPasscode,
+  suspendAndResumeApp,
+} from './support/locks';
 import {
   chooseAttachSource,
   drawRow,
@@ -68,7 +72,7 @@ test('a drawing that a lock interrupts returns after the passcode', async ({
   page,
 }) => {
   await seedPasscode(page, 'app');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expect(page.getByLabel('Drawing area')).toHaveCount(0);
   await enterPasscode(page);
   await saveSketch(page);

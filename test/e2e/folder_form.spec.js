@@ -10,7 +10,11 @@ import {
   test,
 } from './support/fixtures';
 import {longPress} from './support/gestures';
-import {enterPasscode, seedPasscode, leaveAndReturn} from './support/locks';
+import {
+  enterPasscode,
+  seedPasscode,
+  suspendAndResumeApp,
+} from './support/locks';
 import {chooseStyle, expectCheckedStyle, expectFill} from './support/style';
 
 const getNameField = page => page.getByLabel('Name', {exact: true});
@@ -103,7 +107,7 @@ test('Discard forgets the typed name', async ({page}) => {
 
 test('a typed name is restored after the app has locked', async ({page}) => {
   await seedPasscode(page, 'app');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await enterPasscode(page);
 
   await getButton(page, 'New folder').click();

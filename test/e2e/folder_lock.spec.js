@@ -17,7 +17,7 @@ import {
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
-  leaveAndReturn,
+  suspendAndResumeApp,
 } from './support/locks';
 
 const getSecretNote = page => page.getByText(`Title ${SECRET_WORD}`);
@@ -73,7 +73,7 @@ test('hits from a folder unlocked in Search are gone after leaving the app', asy
   await getButton(page, 'Unlock').click();
   await enterPasscode(page);
   await expect(getSecretNote(page)).toBeVisible();
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
 });
 
@@ -95,7 +95,7 @@ test('leaving the app discards a partly typed passcode', async ({page}) => {
   await seedLockedFolder(page);
   await getFolderCard(page, 'Diary').click();
   await enterPasscode(page, '123');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expect(page.getByLabel('Passcode, 0 of 4 digits')).toBeFocused();
 });
 

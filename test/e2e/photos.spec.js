@@ -16,7 +16,7 @@ import {
   setFlag,
   test,
 } from './support/fixtures';
-import {leaveAndReturn} from './support/locks';
+import {suspendAndResumeApp} from './support/locks';
 import {
   attachPhotos,
   chooseAttachSource,
@@ -138,7 +138,7 @@ test.describe('in an open note', () => {
       await expect(row).toBeDisabled();
       await expect(getButton(page, 'Open Settings')).toBeVisible();
       await setFlag(page, `${permission}Permission`, 'granted');
-      await leaveAndReturn(page);
+      await suspendAndResumeApp(page);
       await expect(row).toBeEnabled();
     }
   });

@@ -1,6 +1,6 @@
 import {expect, getButton, test} from './support/fixtures';
 import {getNoteCell, openSeededFolder} from './support/lists';
-import {leaveAndReturn, seedPasscode} from './support/locks';
+import {suspendAndResumeApp, seedPasscode} from './support/locks';
 
 const getSuggestions = page => page.getByRole('button', {name: /^#/});
 
@@ -33,7 +33,7 @@ test('Quick Memo suggests the tags that can be typed', async ({page}) => {
 
 test('the Lock screen’s Quick Memo suggests no tags', async ({page}) => {
   await seedPasscode(page, 'app');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await startTodoMemo(page, 'Gym #he');
   await page.waitForFunction(() => window.tuckleaf.store.capture.stored_note);
 

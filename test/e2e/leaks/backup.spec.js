@@ -27,7 +27,7 @@ import {
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
-  leaveAndReturn,
+  suspendAndResumeApp,
 } from '../support/locks';
 
 function exportLockedFolder(page) {
@@ -94,7 +94,7 @@ test('leaving the app abandons an import whose password was typed', async ({
   await enterPassword(page);
   await expect(getRow(page, 'Replace')).toBeVisible();
 
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
 
   await expect(getRow(page, 'Replace')).toBeHidden();
   await getRow(page, 'Earlier libraries').click();
@@ -108,7 +108,7 @@ test('Forgot passcode keeps the app’s library behind its passcode', async ({
   const zipPath = await exportArchive(page);
   await seedFolder(page, {name: 'Private'}, [{title: SECRET_WORD}]);
   await seedPasscode(page, 'app');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
 
   await startForgotPasscode(page, zipPath);
   await getRow(page, 'Replace').click();

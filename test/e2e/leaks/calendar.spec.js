@@ -20,7 +20,7 @@ import {
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
-  leaveAndReturn,
+  suspendAndResumeApp,
 } from '../support/locks';
 
 const NEUTRAL_TITLE = 'You have a reminder';
@@ -44,7 +44,7 @@ test('the Calendar shows a folder’s notes and dots only while it is unlocked',
   await enterPasscode(page);
   await expect(dots).toHaveCount(3);
 
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expect(page.getByText('Nothing on this day')).toBeVisible();
   await expect(dots).toHaveCount(0);
   await expectNoLeak(page);
@@ -59,7 +59,7 @@ for (const lockedPart of ['folder', 'app']) {
     ]);
     await expect.poll(() => listPendingTitles(page)).toEqual([SECRET_WORD]);
     await seedPasscode(page, lockedPart === 'app' ? 'app' : folderId);
-    await leaveAndReturn(page);
+    await suspendAndResumeApp(page);
     await expect.poll(() => listPendingTitles(page)).toEqual([NEUTRAL_TITLE]);
 
     await setClock(page, '2027-01-08T18:00');

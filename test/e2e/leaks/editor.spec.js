@@ -12,7 +12,7 @@ import {
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
-  leaveAndReturn,
+  suspendAndResumeApp,
 } from '../support/locks';
 
 test('a folder lock empties the editor and keeps the last words', async ({
@@ -23,7 +23,7 @@ test('a folder lock empties the editor and keeps the last words', async ({
   await openSecretNote(page);
   await focusBodyEnd(page);
   await page.keyboard.type(' last words');
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
   await enterPasscode(page);
   await expect(getEditor(page)).toContainText(`${SECRET_WORD} last words`);
@@ -57,7 +57,7 @@ test('a folder lock removes Read-only and the preview of a version', async ({
   await chooseMenuItem(page, 'Earlier versions');
   await page.getByRole('button', {name: /Earlier title/}).click();
   await page.getByRole('button', {name: 'Restore'}).waitFor();
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
 });
 
@@ -66,7 +66,7 @@ test('the app lock empties the editor and the find bar', async ({page}) => {
   await seedPasscode(page, 'app');
   await chooseMenuItem(page, 'Find and replace');
   await page.getByRole('textbox', {name: 'Find'}).fill(SECRET_WORD);
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
   await enterPasscode(page);
   await expect(getEditor(page)).toContainText(SECRET_WORD);

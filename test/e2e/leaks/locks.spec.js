@@ -24,7 +24,7 @@ import {
   SECRET_WORD,
   seedLockedFolder,
   seedPasscode,
-  leaveAndReturn,
+  suspendAndResumeApp,
 } from '../support/locks';
 import {chooseAttachSource, getPictures} from '../support/media';
 import {createPhoto} from '../support/photos';
@@ -95,7 +95,7 @@ test('no screen or sheet keeps the content that it showed before a lock', async 
     await expect(secretText).toBeVisible();
   });
 
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
 
   await test.step('Trash and Settings', async () => {
@@ -138,7 +138,7 @@ test('a lock removes an open sheet of earlier versions', async ({page}) => {
   await openSecretNote(page);
   await chooseMenuItem(page, 'Earlier versions');
   await page.getByText(`Earlier title ${SECRET_WORD}`).waitFor();
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
 });
 
@@ -151,7 +151,7 @@ test('both locks empty a new note, and unlocking returns to its last words', asy
   await enterPasscode(page);
   await startNote(page);
   await page.keyboard.type(`Last ${SECRET_WORD}`);
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
   await enterPasscode(page, '9073');
   await page.getByText('Enter this folder’s passcode').waitFor();
@@ -172,6 +172,6 @@ test('a photo picker that Android reports as the background does not lock, but l
   await fileChooser.setFiles(await createPhoto(page));
   await setForeground(page, true);
   await expect(getPictures(page, 'Photo')).toBeVisible();
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
 });

@@ -4,7 +4,7 @@ import {expect, test} from '../support/fixtures';
 import {
   enterPasscode,
   expectNoLeak,
-  leaveAndReturn,
+  suspendAndResumeApp,
   SECRET_WORD,
   seedLockedFolder,
 } from '../support/locks';
@@ -30,6 +30,6 @@ test('the pins of an unlocked folder are gone once it locks again', async ({
   await page.getByRole('button', {name: 'Unlock'}).click();
   await enterPasscode(page);
   await expect(page.getByRole('button', {name: SECRET_WORD})).toBeVisible();
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expectNoLeak(page);
 });

@@ -12,7 +12,7 @@ import {
   openSecretNote,
   SECRET_WORD,
   seedLockedFolder,
-  leaveAndReturn,
+  suspendAndResumeApp,
 } from '../support/locks';
 import {
   connectTarget,
@@ -31,7 +31,7 @@ test('the queue stops naming a note when its folder locks', async ({page}) => {
   await openSettingsRow(page, 'Transfer');
   await expect(page.getByText(`${SECRET_WORD}” to someone`)).toBeVisible();
 
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expect(page.getByText('A note to someone')).toBeVisible();
   await expectNoLeak(page);
 });
@@ -52,7 +52,7 @@ test('sync results stop naming a note when its folder locks', async ({
   await getButton(page, 'Sync now').click();
   await expect(page.getByText(`Title ${SECRET_WORD}`)).toBeVisible();
 
-  await leaveAndReturn(page);
+  await suspendAndResumeApp(page);
   await expect(page.getByText('1 locked folder was left out')).toBeVisible();
   await expectNoLeak(page);
 });

@@ -82,7 +82,7 @@ export async function chooseNewPasscode(page, passcode = PASSCODE) {
   await enterPasscode(page, passcode);
 }
 
-export async function leaveAndReturn(page) {
+export async function suspendAndResumeApp(page) {
   await setForeground(page, false);
   await setForeground(page, true);
 }
