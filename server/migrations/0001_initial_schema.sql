@@ -7,6 +7,12 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- A hash of every handle ever registered. A deleted account's handle is not
+-- reused, because a transfer that is still queued for it would reach a stranger.
+CREATE TABLE reserved_handles (
+  handle_hash bytea PRIMARY KEY
+);
+
 CREATE TABLE sessions (
   token_hash text PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -23,7 +23,7 @@ export const ATTACHMENT_COLUMNS = [
 export const VERSION_COLUMNS = ['id', 'createdAt', 'title', 'bodyHtml'];
 
 /** The one-to-one tables, by the note record's property name. */
-export const DETAIL_TABLES = {
+const DETAIL_TABLES = {
   diary: {tableName: 'diary_meta', columns: ['date', 'mood', 'weather']},
   anniversary: {
     tableName: 'anniversaries',

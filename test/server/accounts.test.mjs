@@ -206,6 +206,13 @@ describe('accounts', () => {
     assert.equal((await recipient.get('/transfers/inbox')).body.totalCount, 0);
   });
 
+  test('a deleted account’s handle cannot be registered again', async () => {
+    const user = await signUp();
+    await user.post('/users/me/delete', {password: PASSWORD});
+    const credentials = {handle: user.handle, password: PASSWORD};
+    assert.equal((await user.post('/users', credentials)).status, 409);
+  });
+
   test('signing in to an account that is being deleted is refused', async () => {
     const user = await signUp();
     const {body} = await sendDuringDeletion(user, () => signIn(user.handle));

@@ -1,12 +1,16 @@
 import {queryFirst} from '../db/pool.js';
 import {createAccountDeletedError, HttpError} from '../http/errors.js';
 
-/** Returns `{id, handle}`, or null if `handle` is taken. */
+/** Returns `{id, handle}`, or null if `handle` is or was in use. */
 export function insertUser(db, handle, passwordHash) {
   return queryFirst(
     db,
-    `INSERT INTO users (handle, password_hash) VALUES ($1, $2)
-     ON CONFLICT (handle) DO NOTHING RETURNING id, handle`,
+    `WITH reservation AS (
+       INSERT INTO reserved_handles VALUES (sha256(convert_to($1, 'UTF8')))
+       ON CONFLICT DO NOTHING RETURNING handle_hash
+     )
+     INSERT INTO users (handle, password_hash) SELECT $1, $2 FROM reservation
+     RETURNING id, handle`,
     [handle, passwordHash],
   );
 }
