@@ -35,18 +35,16 @@ async function getOffset(from, to) {
 }
 
 test('no map code or data loads with Home', async ({page}) => {
-  const scripts = [];
   const urls = [];
-  page.on('response', response => {
-    urls.push(response.url());
-    if (response.request().resourceType() === 'script') {
-      scripts.push(response.text());
-    }
-  });
+  page.on('request', request => urls.push(request.url()));
   await openApp(page);
   await getButton(page, 'Quick Memo').waitFor();
   expect(urls.filter(url => url.endsWith('.json'))).toEqual([]);
+  const scripts = urls
+    .filter(url => url.endsWith('.js'))
+    .map(async url => (await page.request.get(url)).text());
   const source = (await Promise.all(scripts)).join();
+  expect(source.includes('Quick Memo')).toBe(true);
   expect(source.match(/Search saved pins|refreshScene/)).toBeNull();
 });
 
