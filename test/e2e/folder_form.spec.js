@@ -127,7 +127,9 @@ test('a mistyped hex code is explained and keeps the colour', async ({
   page,
 }) => {
   await getRadio(page, 'Teal').click();
-  await page.getByLabel('Hex code').clear();
+  await page.getByLabel('Hex code').focus();
+  // react-native-web selects the text in a timer, which typing can overtake.
+  await page.waitForFunction(() => String(getSelection()) === '#177F7C');
   await page.keyboard.type('#12345\n');
 
   await expect(page.getByRole('alert')).toHaveText(
